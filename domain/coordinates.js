@@ -1,0 +1,17 @@
+// Includes Baengnyeongdo, Marado and Dokdo.
+export const KOREA_BOUNDS = { minLat: 33, maxLat: 38.7, minLng: 124.5, maxLng: 132 };
+
+// The box above also covers Tsushima and western Japan, which lie south-east of this corner.
+const JAPAN_CORNER = { maxLat: 34.8, minLng: 129.05 };
+
+export function isInKorea({ lat, lng }) {
+  const { minLat, maxLat, minLng, maxLng } = KOREA_BOUNDS;
+  const isInBounds = lat >= minLat && lat <= maxLat && lng >= minLng && lng <= maxLng;
+  const isInJapan = lat <= JAPAN_CORNER.maxLat && lng >= JAPAN_CORNER.minLng;
+  return isInBounds && !isInJapan;
+}
+
+/** Rounds to three decimals, which is about 100 m. */
+export function roundCoordinates({ lat, lng }) {
+  return { lat: Number(lat.toFixed(3)), lng: Number(lng.toFixed(3)) };
+}

@@ -1,0 +1,70 @@
+import { z } from 'zod';
+import { PROVINCES } from './regions.js';
+import { matchesSearchQuery } from './text.js';
+
+const PROVINCE_CODE_LENGTH = 2;
+
+// The two-syllable names that people use, where the official name does not start with them.
+const SHORT_PROVINCE_NAMES = { 12: '전남광주', 43: '충북', 44: '충남', 47: '경북', 48: '경남' };
+const FORMER_PROVINCE_NAMES = { 12: '전라남도 광주광역시', 51: '강원도', 52: '전라북도' };
+
+/** Every province and district; `district` is null for a whole province. */
+const REGIONS = PROVINCES.flatMap((province) => [
+  { code: province.code, lat: province.lat, lng: province.lng, province, district: null },
+  ...province.districts.map((district) => ({
+    code: district.code,
+    lat: district.lat,
+    lng: district.lng,
+    province,
+    district,
+  })),
+]);
+
+const REGIONS_BY_CODE = new Map(REGIONS.map((region) => [region.code, region]));
+
+export const regionCodeSchema = z
+  .string('REQUIRED')
+  .refine((code) => REGIONS_BY_CODE.has(code), 'UNKNOWN_REGION');
+
+/** @returns {{ code, lat, lng, province, district } | undefined} */
+export function findRegion(code) {
+  return REGIONS_BY_CODE.get(code);
+}
+
+/** A district's code starts with its province's. */
+export function getProvinceCode(code) {
+  return code.slice(0, PROVINCE_CODE_LENGTH);
+}
+
+export function getShortProvinceName(province, language) {
+  if (language !== 'ko') return province.nameEn;
+  return SHORT_PROVINCE_NAMES[province.code] ?? province.nameKo.slice(0, 2);
+}
+
+/** District names repeat across provinces, so the result always names the province. */
+export function formatRegion(code, language) {
+  const { province, district } = findRegion(code);
+  if (!district) return language === 'ko' ? province.nameKo : province.nameEn;
+  const provinceName = getShortProvinceName(province, language);
+  return language === 'ko'
+    ? `${provinceName} ${district.nameKo}`
+    : `${provinceName} · ${district.nameEn}`;
+}
+
+function getSearchText({ province, district }) {
+  const shortName = getShortProvinceName(province, 'ko');
+  return [
+    province.nameKo,
+    province.nameEn,
+    FORMER_PROVINCE_NAMES[province.code],
+    `${shortName}시`,
+    shortName,
+    district?.nameKo,
+    district?.nameEn,
+  ].join(' ');
+}
+
+/** Finds provinces and districts by their Korean or English names. */
+export function searchRegions(query) {
+  return REGIONS.filter((region) => matchesSearchQuery(getSearchText(region), query));
+}
