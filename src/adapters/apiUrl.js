@@ -1,0 +1,15 @@
+import Constants from 'expo-constants';
+
+const DEVELOPMENT_API_PORT = 3000;
+
+/**
+ * EXPO_PUBLIC_API_URL, which app.config.js requires of a release build. Without it, the API is on
+ * the computer that serves the development bundle.
+ */
+export function getApiUrl() {
+  const configuredUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (configuredUrl) return configuredUrl.replace(/\/+$/, '');
+  const hostUri = Constants.expoConfig.hostUri;
+  if (!hostUri) throw new Error('EXPO_PUBLIC_API_URL is unset and Expo reported no hostUri');
+  return `http://${hostUri.split(':')[0]}:${DEVELOPMENT_API_PORT}`;
+}
