@@ -1,0 +1,10 @@
+const cleanups = [];
+
+/** Registers `cleanup` to run after the current test, before those registered earlier. */
+export function addCleanup(cleanup) {
+  cleanups.push(cleanup);
+}
+
+export async function runCleanups() {
+  while (cleanups.length > 0) await cleanups.pop()();
+}

@@ -1,0 +1,86 @@
+import { act, render, userEvent } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { App } from '../../src/App';
+import { addCleanup } from './cleanups';
+import { createAccount } from './createAccount';
+import { createTestDevice } from './createTestDevice';
+import { getSessionItems } from './sessionItems';
+import { startBackend } from './startBackend';
+
+const { fetch: nodeFetch } = global.nodeGlobals;
+
+/** The app's fetch. It fails while the device is offline, and never settles once the app closes. */
+function createAppFetch(device, launch) {
+  function waitWhileClosed() {
+    return launch.isClosed ? new Promise(() => {}) : undefined;
+  }
+  return async (...parameters) => {
+    await waitWhileClosed();
+    if (!device.state.isOnline) throw new TypeError('Network request failed');
+    return nodeFetch(...parameters).finally(waitWhileClosed);
+  };
+}
+
+/** Replaces the AppState mock's listener registry, and returns a function that emits a state. */
+function mockAppState() {
+  const listeners = new Set();
+  AppState.currentState = 'active';
+  AppState.addEventListener.mockImplementation((type, listener) => {
+    if (type === 'change') listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  return (state) => {
+    AppState.currentState = state;
+    listeners.forEach((listener) => listener(state));
+  };
+}
+
+/**
+ * Renders <App> against a fake backend. It starts signed in when `account` is given, and on a new
+ * backend and device unless those are given. Other options go to `createTestDevice`.
+ */
+export async function renderApp({ account, backend, device, ...deviceOptions } = {}) {
+  backend ??= account?.backend ?? (await startBackend());
+  device ??= await createTestDevice(deviceOptions);
+  if (account) {
+    Object.entries(getSessionItems(account)).forEach(([key, value]) => {
+      device.secureItems.set(key, value);
+    });
+  }
+
+  const launch = { isClosed: false };
+  global.fetch = createAppFetch(device, launch);
+  const emitAppState = mockAppState();
+  const adapters = { ...device.adapters, apiUrl: backend.url };
+  const { unmount } = render(<App adapters={adapters} />);
+  // Lets the fonts and the stored session load.
+  await act(async () => {});
+
+  function closeApp() {
+    if (launch.isClosed) return;
+    launch.isClosed = true;
+    unmount();
+  }
+  addCleanup(closeApp);
+
+  return {
+    account,
+    adapters,
+    backend,
+    device,
+    user: userEvent.setup(),
+    setOnline: (isOnline) => act(async () => device.setOnline(isOnline)),
+    setAppState: (state) => act(async () => emitAppState(state)),
+    closeApp,
+    /** Closes the app and starts it again with the same storage. Returns the new launch. */
+    async restartApp() {
+      closeApp();
+      return { ...(await renderApp({ backend, device })), account };
+    },
+  };
+}
+
+/** Starts a fake backend and creates an account on it, to seed before `renderApp({ account })`. */
+export async function createTestAccount(profile) {
+  return createAccount(await startBackend(), profile);
+}
