@@ -5,15 +5,7 @@ const APPLICATION_ID = 'kr.jemok.app';
 const NAVY = '#1E3A5F';
 const SAND = '#F7F0E4';
 
-const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
-
-// Expo sets NODE_ENV to production whenever it bundles a release.
-if (process.env.NODE_ENV === 'production' && !apiUrl?.startsWith('https://')) {
-  throw new Error('A release build needs EXPO_PUBLIC_API_URL, the https:// address of the API.');
-}
-
-module.exports = {
+const baseConfig = {
   name: 'Jemok',
   slug: 'jemok',
   version,
@@ -54,28 +46,41 @@ module.exports = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
-  plugins: [
-    [
-      'expo-splash-screen',
-      { image: './assets/splash-icon.png', imageWidth: 120, backgroundColor: NAVY },
-    ],
-    ['expo-localization', { supportedLocales: ['en', 'ko'] }],
-    [
-      'expo-location',
-      {
-        locationWhenInUsePermission: englishTexts.NSLocationWhenInUseUsageDescription,
-        locationAlwaysAndWhenInUsePermission: false,
-        locationAlwaysPermission: false,
-        // Never requested, but App Store Connect rejects a build that links CoreMotion without it.
-        motionUsagePermission: englishTexts.NSMotionUsageDescription,
-      },
-    ],
-    [
-      'expo-calendar',
-      { calendarPermission: englishTexts.NSCalendarsUsageDescription, remindersPermission: false },
-    ],
-    ['expo-secure-store', { faceIDPermission: false }],
-    ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
+};
+
+const basePlugins = [
+  [
+    'expo-splash-screen',
+    { image: './assets/splash-icon.png', imageWidth: 120, backgroundColor: NAVY },
   ],
-  extra: { hasGoogleMapsApiKey: Boolean(googleMapsApiKey) },
+  ['expo-localization', { supportedLocales: ['en', 'ko'] }],
+  [
+    'expo-location',
+    {
+      locationWhenInUsePermission: englishTexts.NSLocationWhenInUseUsageDescription,
+      locationAlwaysAndWhenInUsePermission: false,
+      locationAlwaysPermission: false,
+      // Never requested, but App Store Connect rejects a build that links CoreMotion without it.
+      motionUsagePermission: englishTexts.NSMotionUsageDescription,
+    },
+  ],
+  [
+    'expo-calendar',
+    { calendarPermission: englishTexts.NSCalendarsUsageDescription, remindersPermission: false },
+  ],
+  ['expo-secure-store', { faceIDPermission: false }],
+];
+
+// A function, because Expo first loads this file before it sets NODE_ENV and reads .env.
+module.exports = function createAppConfig() {
+  const isRelease = process.env.NODE_ENV === 'production';
+  if (isRelease && !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
+    throw new Error('A release build needs EXPO_PUBLIC_API_URL, the https:// address of the API.');
+  }
+  const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
+  return {
+    ...baseConfig,
+    plugins: [...basePlugins, ['react-native-maps', { androidGoogleMapsApiKey }]],
+    extra: { hasGoogleMapsApiKey: Boolean(androidGoogleMapsApiKey) },
+  };
 };

@@ -1,6 +1,6 @@
 // Exports the release bundles, then checks their size and that they hold no development code.
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -10,6 +10,14 @@ const DEVELOPMENT_SOURCE = /^\/?(dev|test|e2e|scripts|server|node_modules\/sql\.
 const DEVELOPMENT_TEXTS = ['demo@example.com', 'previewSettings', 'startFakeBackend'];
 // React Native ships no Hermes compiler for Linux on Arm.
 const hasHermesCompiler = !(process.platform === 'linux' && process.arch === 'arm64');
+
+function checkApiUrlIsRequired() {
+  const { stderr } = spawnSync('npx', ['expo', 'export', '--output-dir', OUTPUT_DIRECTORY], {
+    env: { ...process.env, EXPO_PUBLIC_API_URL: '' },
+    encoding: 'utf8',
+  });
+  assert.match(stderr, /A release build needs EXPO_PUBLIC_API_URL/);
+}
 
 function exportBundles() {
   const options = ['--source-maps', '--output-dir', OUTPUT_DIRECTORY];
@@ -40,6 +48,7 @@ function checkBundle(platform, bundlePath) {
   );
 }
 
+checkApiUrlIsRequired();
 exportBundles();
 const { fileMetadata } = JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, 'metadata.json')));
 for (const platform of ['android', 'ios']) {

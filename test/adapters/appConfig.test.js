@@ -1,7 +1,8 @@
+import createAppConfig from '../../app.config';
+
 function loadAppConfig(environment) {
   jest.replaceProperty(process, 'env', environment);
-  jest.resetModules();
-  return jest.requireActual('../../app.config');
+  return createAppConfig();
 }
 
 afterEach(() => jest.restoreAllMocks());
