@@ -1,0 +1,61 @@
+export const SHARE_PAGE_TEXTS = {
+  ko: {
+    brand: '제몫',
+    title: '합의금 요청서',
+    subtitle: '교통사고 피해자가 보험사 담당자에게 보낸 산정 내역입니다.',
+    estimatedTotal: '예상 합의금',
+    total: '합계',
+    message: '보낸 사람의 메시지',
+    grade: '상해급수',
+    rateTableVersion: '기준표 버전',
+    issuedOn: '발행일',
+    expiresOn: '열람 기한',
+    fault: '계산에 쓴 과실 비율',
+    faultNote: '계산을 위한 가정이며, 과실을 인정하는 것이 아닙니다.',
+    noticeTitle: '참고용이며 절대적인 기준이 아닙니다.',
+    noticeBody:
+      '보낸 사람이 입력한 내용으로 계산했습니다. 치료비, 간병비, 후유장해, 향후 수술비, 차량 관련 비용은 들어 있지 않습니다.',
+    footer: '읽기 전용 문서입니다. 답변은 링크를 보낸 분께 직접 전해 주세요.',
+    formatGrade: (grade) => `${grade}급`,
+    formatFault: (faultPct) => `피해자 ${faultPct} : 상대방 ${100 - faultPct}`,
+    notices: {
+      unavailable: {
+        title: '이 요청은 더 이상 볼 수 없습니다.',
+        body: '링크를 보낸 분께 새 링크를 요청해 주세요.',
+      },
+      preview: { title: '합의금 요청서', body: '링크를 열어 산정 내역을 확인해 주세요.' },
+      failure: { title: '지금은 페이지를 열 수 없습니다.', body: '잠시 후 다시 시도해 주세요.' },
+    },
+  },
+  en: {
+    brand: 'Jemok',
+    title: 'Settlement request',
+    subtitle: "A traffic accident victim's estimate and its basis, for the insurer's handler.",
+    estimatedTotal: 'Estimated settlement',
+    total: 'Total',
+    message: 'Message from the sender',
+    grade: 'Injury grade',
+    rateTableVersion: 'Rate table',
+    issuedOn: 'Issued',
+    expiresOn: 'Link expires',
+    fault: 'Fault share used',
+    faultNote: 'An assumption for this calculation, not an admission of fault.',
+    noticeTitle: 'A reference only, not an absolute standard.',
+    noticeBody:
+      'Calculated from what the sender entered. It leaves out treatment bills, nursing costs, lasting disability, future surgery and vehicle costs.',
+    footer: 'This page is read-only. Please reply directly to the person who sent you the link.',
+    formatGrade: (grade) => `Grade ${grade}`,
+    formatFault: (faultPct) => `Sender ${faultPct} : other party ${100 - faultPct}`,
+    notices: {
+      unavailable: {
+        title: 'This request is no longer available.',
+        body: 'Ask the sender for a new link.',
+      },
+      preview: { title: 'Settlement request', body: 'Open the link to see the calculation.' },
+      failure: {
+        title: 'This page cannot be opened right now.',
+        body: 'Please try again shortly.',
+      },
+    },
+  },
+};

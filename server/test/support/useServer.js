@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+import { afterAll, afterEach, beforeAll, beforeEach, inject, vi } from 'vitest';
+import { createTemporaryDatabase } from '../../dev/localDatabase.js';
+import { startDevServer } from '../../dev/startDevServer.js';
+import { createApiClient } from './apiClient.js';
+import { createCapturedLogger } from './capturedLogger.js';
+
+async function emptyDatabase({ runSql, repositories }, initialRateTable) {
+  const tables = await runSql("select tablename from pg_tables where schemaname = 'public'");
+  await runSql(`truncate ${tables.map(({ tablename }) => tablename).join(', ')}`);
+  await repositories.rateTables.insert(initialRateTable);
+}
+
+/**
+ * Runs the real server in this process, on the test file's own database, which is emptied before
+ * each test. The returned object is filled in before the first test.
+ * @param options For startDevServer, such as `configuration` or `senders`.
+ */
+export function useServer({ configuration, ...options } = {}) {
+  const { logger, readLog, clearLog } = createCapturedLogger();
+  const testServer = { readLog };
+  let database, server, initialRateTable;
+
+  beforeAll(async () => {
+    database = await createTemporaryDatabase(inject('templateDatabaseName'));
+    server = await startDevServer({
+      ...options,
+      configuration: { databaseUrl: database.url, ...configuration },
+      hostname: '127.0.0.1',
+      logger,
+    });
+    initialRateTable = await server.repositories.rateTables.findCurrent();
+
+    Object.assign(testServer, server.controls, {
+      url: server.url,
+      databaseName: database.name,
+      databaseUrl: database.url,
+      repositories: server.repositories,
+      runSql: server.runSql,
+      anonymous: createApiClient(server.url),
+      async signIn(contact = { email: `${randomUUID()}@example.com` }) {
+        const session = await server.controls.createSession(contact);
+        return { ...session, ...createApiClient(server.url, session.token) };
+      },
+    });
+  });
+
+  beforeEach(async () => {
+    await emptyDatabase(server, initialRateTable);
+    server.outbox.messages.length = 0;
+    clearLog();
+  });
+
+  afterEach(() => {
+    vi.useRealTimers();
+  });
+
+  afterAll(async () => {
+    await server?.close();
+    await database?.drop();
+  });
+
+  return testServer;
+}
