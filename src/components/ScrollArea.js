@@ -1,0 +1,54 @@
+import { createContext, useContext, useEffect, useMemo, useRef } from 'react';
+import { Keyboard, ScrollView } from 'react-native';
+import { useReducedMotion } from '../hooks/useReducedMotion';
+import { spacing } from '../styles/theme';
+
+const FieldScrollContext = createContext(null);
+
+/** Returns `{ scrollToField(fieldRef), setFocusedField(fieldRef) }`, or null outside a ScrollArea. */
+export function useFieldScroll() {
+  return useContext(FieldScrollContext);
+}
+
+/** A ScrollView that brings an invalid field, or the one above the keyboard, into view. */
+export function ScrollArea({ children, ...props }) {
+  const isMotionReduced = useReducedMotion();
+  const scrollRef = useRef(null);
+  const contentRef = useRef(null);
+  const focusedFieldRef = useRef(null);
+
+  const fieldScroll = useMemo(
+    () => ({
+      scrollToField(fieldRef) {
+        fieldRef?.current?.measureLayout(contentRef.current, (x, y) => {
+          scrollRef.current?.scrollTo({
+            y: Math.max(y - spacing.lg, 0),
+            animated: !isMotionReduced,
+          });
+        });
+      },
+      setFocusedField(fieldRef) {
+        focusedFieldRef.current = fieldRef;
+      },
+    }),
+    [isMotionReduced],
+  );
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      fieldScroll.scrollToField(focusedFieldRef.current),
+    );
+    return () => subscription.remove();
+  }, [fieldScroll]);
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      innerViewRef={contentRef}
+      keyboardShouldPersistTaps="handled"
+      {...props}
+    >
+      <FieldScrollContext value={fieldScroll}>{children}</FieldScrollContext>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, spacing } from '../styles/theme';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+// Four labels share one row, so they scale less than other text.
+const MAX_FONT_SCALE = 1.1;
+
+/** Tabs for the navy header. @param {{ options: { value: string, label: string }[] }} props */
+export function SegmentedControl({ options, value, onChange }) {
+  return (
+    <View role="tablist" style={styles.control}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selectedSegment]}
+          >
+            <AppText
+              variant="captionStrong"
+              color={isSelected ? colors.primary : colors.textSecondaryOnDark}
+              isCentered
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: {
+    flexDirection: 'row',
+    padding: spacing.xxs,
+    borderRadius: radii.control,
+    backgroundColor: colors.surfaceOnDark,
+  },
+  segment: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xxs,
+    borderRadius: radii.tile,
+  },
+  selectedSegment: { backgroundColor: colors.surface },
+});

@@ -1,0 +1,26 @@
+import { Chip, ChipRow } from '../Chip';
+import { Field } from './Field';
+import { useFormField } from './useFormField';
+
+/** One of a few `{ value, label }` options, as chips. */
+export function ChoiceField({ control, name, label, hint, options }) {
+  const { value, onChange, fieldProps } = useFormField({
+    control,
+    name,
+    errorCodes: { REQUIRED: 'CHOICE_REQUIRED' },
+  });
+  return (
+    <Field label={label} hint={hint} {...fieldProps}>
+      <ChipRow role="radiogroup" aria-label={label}>
+        {options.map((option) => (
+          <Chip
+            key={option.value}
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </ChipRow>
+    </Field>
+  );
+}

@@ -1,0 +1,47 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useServices } from './useServices';
+
+/**
+ * A react-hook-form whose typed values survive leaving the screen or closing the app. Only edited
+ * fields are stored, so the other fields follow `savedValues` when a sync changes them.
+ * @param {string} draftKey A useUserValue key.
+ */
+export function useFormDraft({ draftKey, schema, savedValues }) {
+  const { userValues } = useServices();
+  const [isDraftRestored, setIsDraftRestored] = useState(userValues.getValue(draftKey) !== null);
+  const form = useForm({
+    resolver: zodResolver(schema),
+    mode: 'onTouched',
+    values: { ...savedValues, ...userValues.getValue(draftKey) },
+    resetOptions: { keepErrors: true, keepTouched: true, keepIsSubmitted: true },
+  });
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ name, values }) => {
+          if (!name) return;
+          const draft = { ...userValues.getValue(draftKey), [name]: values[name] };
+          if (values[name] === savedValues[name]) delete draft[name];
+          userValues.setValue(draftKey, Object.keys(draft).length > 0 ? draft : null);
+        },
+      }),
+    [form, userValues, draftKey, savedValues],
+  );
+
+  function deleteDraft() {
+    userValues.setValue(draftKey, null);
+    setIsDraftRestored(false);
+  }
+
+  function discardDraft() {
+    deleteDraft();
+    form.reset(savedValues, { keepErrors: false });
+  }
+
+  const hasDraft = () => userValues.getValue(draftKey) !== null;
+  return { form, isDraftRestored, hasDraft, deleteDraft, discardDraft };
+}

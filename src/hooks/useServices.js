@@ -1,0 +1,12 @@
+import { createContext, useContext } from 'react';
+
+export const ServicesContext = createContext(null);
+
+/** @returns {ReturnType<typeof import('../services/createServices').createServices>} */
+export function useServices() {
+  return useContext(ServicesContext);
+}
+
+export function useAdapters() {
+  return useServices().adapters;
+}

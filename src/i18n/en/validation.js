@@ -1,0 +1,16 @@
+export const validation = {
+  REQUIRED: 'Please fill this in.',
+  CHOICE_REQUIRED: 'Please choose one.',
+  INVALID: 'Please check this value.',
+  NOT_A_WHOLE_NUMBER: 'Enter a whole number.',
+  OUT_OF_RANGE: 'Enter a number from 0 to {{max}}.',
+  TOO_LONG: 'Use at most {{max}} characters.',
+  INVALID_CHARACTER: 'Remove the characters that do not display.',
+  AMOUNT_TOO_SMALL: 'Enter the full amount in won.',
+  FUTURE_DATE: 'The accident date cannot be in the future.',
+  DATE_TOO_EARLY: 'Choose a date from 2000 on.',
+  INVALID_PHONE: 'Enter a phone number such as 010-1234-5678.',
+  NOT_KOREAN_MOBILE: 'Codes go to Korean mobile numbers only. You can use your e-mail instead.',
+  INVALID_EMAIL: 'Enter an e-mail address such as name@example.com.',
+  GRADE_REQUIRED: 'Choose an injury grade.',
+};

@@ -1,0 +1,16 @@
+export const validation = {
+  REQUIRED: '내용을 입력해 주세요.',
+  CHOICE_REQUIRED: '하나를 선택해 주세요.',
+  INVALID: '입력한 내용을 확인해 주세요.',
+  NOT_A_WHOLE_NUMBER: '소수점 없이 숫자로 입력해 주세요.',
+  OUT_OF_RANGE: '0부터 {{max}}까지 입력할 수 있어요.',
+  TOO_LONG: '{{max}}자까지 입력할 수 있어요.',
+  INVALID_CHARACTER: '표시되지 않는 문자를 지워 주세요.',
+  AMOUNT_TOO_SMALL: '만 원 단위가 아니라 원 단위로 입력해 주세요.',
+  FUTURE_DATE: '사고 날짜는 오늘 이후일 수 없어요.',
+  DATE_TOO_EARLY: '2000년 이후 날짜를 선택해 주세요.',
+  INVALID_PHONE: '010-1234-5678처럼 입력해 주세요.',
+  NOT_KOREAN_MOBILE: '인증번호는 국내 휴대폰으로만 보낼 수 있어요. 이메일로도 로그인할 수 있어요.',
+  INVALID_EMAIL: 'name@example.com처럼 입력해 주세요.',
+  GRADE_REQUIRED: '상해급수를 선택해 주세요.',
+};
