@@ -74,13 +74,15 @@ const basePlugins = [
 // A function, because Expo first loads this file before it sets NODE_ENV and reads .env.
 module.exports = function createAppConfig() {
   const isRelease = process.env.NODE_ENV === 'production';
-  if (isRelease && !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (isRelease && !apiUrl?.startsWith('https://')) {
     throw new Error('A release build needs EXPO_PUBLIC_API_URL, the https:// address of the API.');
   }
   const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
   return {
     ...baseConfig,
     plugins: [...basePlugins, ['react-native-maps', { androidGoogleMapsApiKey }]],
-    extra: { hasGoogleMapsApiKey: Boolean(androidGoogleMapsApiKey) },
+    // Not inlined from process.env: Metro's cache would keep the address of an earlier build.
+    extra: { apiUrl, hasGoogleMapsApiKey: Boolean(androidGoogleMapsApiKey) },
   };
 };

@@ -7,9 +7,8 @@ const DEVELOPMENT_API_PORT = 3000;
  * the computer that serves the development bundle.
  */
 export function getApiUrl() {
-  const configuredUrl = process.env.EXPO_PUBLIC_API_URL;
-  if (configuredUrl) return configuredUrl.replace(/\/+$/, '');
-  const hostUri = Constants.expoConfig.hostUri;
+  const { extra, hostUri } = Constants.expoConfig;
+  if (extra.apiUrl) return extra.apiUrl.replace(/\/+$/, '');
   if (!hostUri) throw new Error('EXPO_PUBLIC_API_URL is unset and Expo reported no hostUri');
   return `http://${hostUri.split(':')[0]}:${DEVELOPMENT_API_PORT}`;
 }

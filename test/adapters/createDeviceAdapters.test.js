@@ -24,7 +24,6 @@ function listMemberNames(adapters) {
 }
 
 beforeEach(() => {
-  delete process.env.EXPO_PUBLIC_API_URL;
   Constants.expoConfig = { version: '1.2.3', hostUri: '192.168.0.7:8081', extra: {} };
 });
 
@@ -52,8 +51,8 @@ test('copies text to the clipboard', async () => {
 });
 
 describe('apiUrl', () => {
-  test('is EXPO_PUBLIC_API_URL without a trailing slash', () => {
-    process.env.EXPO_PUBLIC_API_URL = 'https://api.example.com/';
+  test('is the configured address without a trailing slash', () => {
+    Constants.expoConfig.extra.apiUrl = 'https://api.example.com/';
 
     expect(createDeviceAdapters().apiUrl).toBe('https://api.example.com');
   });
