@@ -2,16 +2,23 @@ import { registerRootComponent } from 'expo';
 import { App } from '../src/App';
 import { createPreviewAdapters } from './adapters/createPreviewAdapters';
 import { showDeviceNotice } from './adapters/deviceNotice';
+import { simulateTextScale } from './simulateTextScale';
+import { storeSession } from './storeSession';
 
-// The end-to-end harness sets window.previewSettings before the page loads.
-const settings = {
-  apiUrl: `http://${window.location.hostname}:3000`,
-  onDeviceCall: showDeviceNotice,
-  ...window.previewSettings,
-};
+/** The end-to-end harness passes these settings in window.previewSettings. */
+async function startPreview({
+  apiUrl = `http://${window.location.hostname}:3000`,
+  onDeviceCall = showDeviceNotice,
+  textScale = 1,
+  session,
+} = {}) {
+  const adapters = await createPreviewAdapters({ apiUrl, onDeviceCall });
+  if (session) await storeSession(adapters, session);
+  if (textScale !== 1) simulateTextScale(textScale);
 
-createPreviewAdapters(settings).then((adapters) => {
   registerRootComponent(function Preview() {
     return <App adapters={adapters} />;
   });
-});
+}
+
+startPreview(window.previewSettings);

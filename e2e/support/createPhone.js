@@ -1,44 +1,36 @@
-import { getSessionItems } from '../../test/support/sessionItems';
 import { createNetworkSwitch } from './createNetworkSwitch';
 
-function applyTextScale(textScale) {
-  document.addEventListener('DOMContentLoaded', () => {
-    document.documentElement.style.textSizeAdjust = `${textScale * 100}%`;
-  });
+/** Runs in the page, before dev/index.js. */
+function addPreviewSettings(settings) {
+  window.previewSettings = {
+    ...window.previewSettings,
+    ...settings,
+    onDeviceCall: (...call) => window.recordDeviceCall(...call),
+  };
 }
 
 /** Controls the browser preview in `page` as a test would control a phone. */
 export async function createPhone(page, { apiUrl, safeAreaInsets, textScale }) {
   const context = page.context();
-  const previewUrl = process.env.PREVIEW_URL;
   const deviceCalls = [];
 
   await page.exposeFunction('recordDeviceCall', (name, argument) => {
     deviceCalls.push({ name, argument });
   });
-  await page.addInitScript((url) => {
-    window.previewSettings = { apiUrl: url, onDeviceCall: window.recordDeviceCall };
-  }, apiUrl);
-  if (textScale !== 1) await page.addInitScript(applyTextScale, textScale);
+  await page.addInitScript(addPreviewSettings, { apiUrl, textScale });
 
   const devTools = await context.newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
 
-  async function storeSession(account) {
-    // Any file of the preview gives access to its localStorage without starting the app.
-    await page.goto(`${previewUrl}/metadata.json`);
-    await page.evaluate((items) => {
-      Object.entries(items).forEach(([key, value]) => {
-        localStorage.setItem(`secureStore.${key}`, value);
-      });
-    }, getSessionItems(account));
-  }
-
   return {
     /** Starts or restarts the app, keeping its storage. With `account`, it starts signed in. */
     async openApp(account) {
-      if (account) await storeSession(account);
-      await page.goto(previewUrl);
+      const session = account && { token: account.token, user: account.user };
+      const sessionScript = await page.addInitScript(addPreviewSettings, { session });
+      await page.goto(process.env.PREVIEW_URL);
+      // A later reload must not sign in again.
+      await sessionScript.dispose();
+      await page.locator('#root > *').first().waitFor();
     },
 
     setOnline: await createNetworkSwitch(page, apiUrl),

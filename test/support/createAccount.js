@@ -1,32 +1,15 @@
 import { addToDate, getKoreaDate } from '../../domain/koreaTime.js';
+import {
+  buildAccident,
+  buildInjury,
+  buildRequest,
+  buildShare,
+} from '../../server/test/support/factories.js';
 
 // Captured at import, so that seeding also works while the app's fetch is offline.
 const { fetch } = globalThis;
 
-export const DEFAULT_INJURY = {
-  grade: 12,
-  hospitalDays: 5,
-  outpatientVisits: 10,
-  futureVisits: 10,
-  futureCostPerVisit: 50_000,
-  daysOff: 20,
-  monthlyIncome: 3_600_000,
-  employment: 'employed',
-};
-
-function getDefaultDetails(type) {
-  const vehicle = { vehicleModel: '아반떼', plateNumber: '12가3456', pickupArea: '마포구 서교동' };
-  return {
-    hospitalBooking: {
-      careType: 'outpatient',
-      preferredDate: addToDate(getKoreaDate(), { days: 2 }),
-      timeSlot: '10:00',
-    },
-    repair: vehicle,
-    rental: vehicle,
-    adjuster: { contactTime: 'anytime' },
-  }[type];
-}
+export const DEFAULT_INJURY = buildInjury({ futureVisits: 10, futureCostPerVisit: 50_000 });
 
 /**
  * Creates a signed-in account on the fake backend or the end-to-end server, with functions that
@@ -48,13 +31,9 @@ export async function createAccount(backend, { email = 'user@example.com', ...pr
 
   /** @param fields Accident fields. `injury`, when given, overrides DEFAULT_INJURY. */
   async function createAccident({ injury, ...fields } = {}) {
-    const accident = await callApi('POST', '/accidents', {
-      date: addToDate(getKoreaDate(), { days: -21 }),
-      role: 'driver',
-      faultPct: 20,
-      insurerName: '삼성화재',
-      ...fields,
-    });
+    const date = addToDate(getKoreaDate(), { days: -21 });
+    const body = buildAccident({ date, insurerName: '삼성화재', ...fields });
+    const accident = await callApi('POST', '/accidents', body);
     if (!injury) return accident;
     const injuryPath = `/accidents/${accident.id}/injury`;
     return {
@@ -69,30 +48,18 @@ export async function createAccount(backend, { email = 'user@example.com', ...pr
     return { ...accident, latestEstimate };
   }
 
-  function createShare(estimatedAccident, { message = '' } = {}) {
-    return callApi('POST', `/accidents/${estimatedAccident.id}/share`, {
-      estimateId: estimatedAccident.latestEstimate.id,
-      message,
-      consentAt: new Date().toISOString(),
-    });
+  function createShare(estimatedAccident, fields) {
+    const body = buildShare({ estimateId: estimatedAccident.latestEstimate.id, ...fields });
+    return callApi('POST', `/accidents/${estimatedAccident.id}/share`, body);
   }
 
-  function createRequest(accident, { type, partnerId, details: detailOverrides }) {
-    const details = {
-      name: '김민지',
-      phone: '+821012345678',
-      accidentDate: accident.date,
-      ...getDefaultDetails(type),
-      ...detailOverrides,
-    };
-    return callApi('POST', '/requests', {
+  function createRequest(accident, { details, ...fields }) {
+    const body = buildRequest({
+      ...fields,
       accidentId: accident.id,
-      partnerId,
-      type,
-      details,
-      sharedFields: Object.keys(details),
-      consentAt: new Date().toISOString(),
+      details: { accidentDate: accident.date, ...details },
     });
+    return callApi('POST', '/requests', body);
   }
 
   return {

@@ -1,10 +1,10 @@
 import { act, render, userEvent } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { storeSession } from '../../dev/storeSession';
 import { App } from '../../src/App';
 import { addCleanup } from './cleanups';
 import { createAccount } from './createAccount';
 import { createTestDevice } from './createTestDevice';
-import { getSessionItems } from './sessionItems';
 import { startBackend } from './startBackend';
 
 const { fetch: nodeFetch } = global.nodeGlobals;
@@ -42,11 +42,7 @@ function mockAppState() {
 export async function renderApp({ account, backend, device, ...deviceOptions } = {}) {
   backend ??= account?.backend ?? (await startBackend());
   device ??= await createTestDevice(deviceOptions);
-  if (account) {
-    Object.entries(getSessionItems(account)).forEach(([key, value]) => {
-      device.secureItems.set(key, value);
-    });
-  }
+  if (account) await storeSession(device.adapters, account);
 
   const launch = { isClosed: false };
   global.fetch = createAppFetch(device, launch);
