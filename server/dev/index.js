@@ -3,6 +3,7 @@ import { createLogger } from '../src/logger.js';
 import { closeOnShutdownSignal } from '../src/shutdown.js';
 import { startControlServer } from './controlServer.js';
 import { DEMO_EMAIL } from './demo/demoAccount.js';
+import { DEMO_HOSPITAL_EMAIL, DEMO_OPERATOR_EMAIL, seedDemoStaff } from './demoStaff.js';
 import { prepareDevDatabase } from './localDatabase.js';
 import { printMessage } from './outbox.js';
 import { CONTROL_PORT, DEV_PORT } from './ports.js';
@@ -23,7 +24,11 @@ const server = await startDevServer({
   onMessage: printMessage,
 });
 await server.controls.seedDemoData();
+await seedDemoStaff(server.repositories);
 
 const controlServer = await startControlServer(server.controls, CONTROL_PORT);
 closeOnShutdownSignal(() => Promise.all([controlServer.close(), server.close()]));
 console.log(`Server: ${server.url}. Sign in as ${DEMO_EMAIL}; the code is printed here.`);
+console.log(
+  `Back office: ${server.url}/back-office. Sign in as ${DEMO_OPERATOR_EMAIL} or ${DEMO_HOSPITAL_EMAIL}.`,
+);

@@ -59,5 +59,7 @@ export const partners = pgTable(
       table.id,
     ),
     index('partners_search_index').using('gin', table.searchBigrams),
+    // The back office lists the whole directory by name.
+    index('partners_name_index').on(sql`name collate "C"`, table.id),
   ],
 );

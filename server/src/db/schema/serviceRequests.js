@@ -34,5 +34,9 @@ export const serviceRequests = pgTable(
       .where(sql`status = 'pending'`),
     index('service_requests_user_id_index').on(table.userId),
     index('service_requests_accident_id_index').on(table.accidentId),
+    // The back office's queue: of everyone, of one type, and of one partner.
+    index('service_requests_queue_index').on(table.status, table.sequence),
+    index('service_requests_type_queue_index').on(table.status, table.type, table.sequence),
+    index('service_requests_partner_queue_index').on(table.partnerId, table.status, table.sequence),
   ],
 );

@@ -1,0 +1,72 @@
+import { PARTNER_FIELDS } from '../partnerFields.js';
+import { ImportFileError, quoteCell } from './fileRules.js';
+
+const INPATIENT_INSTITUTION_TYPES = [
+  '상급종합',
+  '종합병원',
+  '병원',
+  '요양병원',
+  '정신병원',
+  '한방병원',
+];
+
+function normalizeColumnName(name) {
+  return name
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
+}
+
+function indexByColumnName(entries) {
+  return new Map(entries.map(([name, field]) => [normalizeColumnName(name), field]));
+}
+
+const FIELDS_BY_COLUMN_NAME = {
+  template: indexByColumnName(PARTNER_FIELDS.map((field) => [field, field])),
+  hira: indexByColumnName([
+    ['암호화요양기호', 'externalId'],
+    ['요양기관명', 'name'],
+    ['종별코드명', 'institutionType'],
+    ['주소', 'address'],
+    ['전화번호', 'phone'],
+    ['좌표(X)', 'lng'],
+    ['좌표(Y)', 'lat'],
+    ['x좌표', 'lng'],
+    ['y좌표', 'lat'],
+  ]),
+};
+
+function listFields(format, cells) {
+  return cells.map((cell) => FIELDS_BY_COLUMN_NAME[format].get(normalizeColumnName(cell)));
+}
+
+/** Returns 'template' or 'hira' when `cells` is that format's header row, else undefined. */
+export function detectFormat(cells) {
+  return Object.keys(FIELDS_BY_COLUMN_NAME).find((format) =>
+    listFields(format, cells).includes('externalId'),
+  );
+}
+
+/** @returns {{ format, fields, ignoredColumns }} `fields[i]` is undefined for an unused column. */
+export function parseHeader(cells) {
+  const format = detectFormat(cells);
+  const fields = listFields(format, cells);
+  const duplicateIndex = fields.findIndex((field, index) => field && fields.indexOf(field) < index);
+  if (duplicateIndex !== -1) {
+    throw new ImportFileError({ code: 'DUPLICATE_COLUMN', column: cells[duplicateIndex] });
+  }
+  // An unknown template column is probably a typing error; most of HIRA's are unused by design.
+  const ignoredColumns =
+    format === 'template' ? cells.filter((cell, index) => cell && !fields[index]) : [];
+  return { format, fields, ignoredColumns: ignoredColumns.map(quoteCell) };
+}
+
+/** Returns the fields that HIRA's file has no column for. They apply to new partners only. */
+export function getHiraDefaults({ institutionType }, acceptsAutoInsurance) {
+  return {
+    type: 'hospital',
+    acceptsAutoInsurance,
+    inpatient: INPATIENT_INSTITUTION_TYPES.includes(institutionType?.normalize('NFC')),
+    outpatient: true,
+  };
+}

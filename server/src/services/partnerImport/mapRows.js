@@ -1,0 +1,49 @@
+import { parseFields } from '../parseFields.js';
+import { PARTNER_FIELD_SCHEMAS } from '../partnerFields.js';
+import { getHiraDefaults } from './fileFormats.js';
+import { quoteCell } from './fileRules.js';
+
+function getTextsByField(fields, cells) {
+  return Object.fromEntries(
+    fields.flatMap((field, index) => (field ? [[field, cells[index] ?? '']] : [])),
+  );
+}
+
+/**
+ * Returns a function that maps the rows of one file, in order, to
+ * `{ rowNumber, values, defaults, problems }`. `values` holds only the file's columns, and
+ * `defaults` what a new partner gets besides.
+ */
+export function createRowMapper({ format, fields }, { acceptsAutoInsurance }) {
+  const firstRowNumbers = new Map();
+
+  function listKeyProblems(externalId, rowNumber) {
+    if (externalId === undefined) return [];
+    if (externalId === null) return [{ field: 'externalId', code: 'REQUIRED' }];
+    const firstRowNumber = firstRowNumbers.get(externalId);
+    if (firstRowNumber) return [{ field: 'externalId', code: 'DUPLICATE_ROW', firstRowNumber }];
+    firstRowNumbers.set(externalId, rowNumber);
+    return [];
+  }
+
+  return function mapRow({ rowNumber, cells }) {
+    const texts = getTextsByField(fields, cells);
+    const { values, problems } = parseFields(PARTNER_FIELD_SCHEMAS, texts);
+    const hasExtraCells = cells.slice(fields.length).some(Boolean);
+    if (hasExtraCells) {
+      return { rowNumber, values, defaults: {}, problems: [{ code: 'EXTRA_CELLS' }] };
+    }
+
+    const isHira = format === 'hira';
+    return {
+      rowNumber,
+      // HIRA's region codes are its own, so its address decides the region.
+      values: isHira && 'address' in values ? { ...values, region: null } : values,
+      defaults: isHira ? getHiraDefaults(texts, acceptsAutoInsurance) : {},
+      problems: [
+        ...listKeyProblems(values.externalId, rowNumber),
+        ...problems.map((problem) => ({ ...problem, value: quoteCell(texts[problem.field]) })),
+      ],
+    };
+  };
+}
