@@ -15,3 +15,11 @@ export function isInKorea({ lat, lng }) {
 export function roundCoordinates({ lat, lng }) {
   return { lat: Number(lat.toFixed(3)), lng: Number(lng.toFixed(3)) };
 }
+
+/** Shows steps of 50 m at the finest, because the origin was rounded by roundCoordinates. */
+export function formatDistance(distanceMeters) {
+  const roundedMeters = Math.max(Math.round(distanceMeters / 50) * 50, 50);
+  if (roundedMeters < 1000) return `${roundedMeters} m`;
+  const kilometers = Math.round(distanceMeters / 100) / 10;
+  return `${kilometers < 10 ? kilometers.toFixed(1) : Math.round(kilometers)} km`;
+}

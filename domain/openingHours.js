@@ -24,6 +24,16 @@ export function getWeekday(date) {
   return WEEKDAYS[toKoreaDateTime(date).weekday - 1];
 }
 
+/** Lists the seven dates after the one at `now`. */
+function listNextWeekDates(now) {
+  return WEEKDAYS.map((_, index) => addToDate(now, { days: index + 1 }));
+}
+
+function findNextOpening(weeklyHours, now) {
+  const date = listNextWeekDates(now).find((nextDate) => weeklyHours[getWeekday(nextDate)]);
+  return date && { date, time: weeklyHours[getWeekday(date)].open };
+}
+
 export function getSlotEndTime(timeSlot) {
   return addMinutes(timeSlot, SLOT_MINUTES);
 }
@@ -47,15 +57,28 @@ export function listTimeSlots(weeklyHours, date, now = new Date()) {
   return date === minDate ? slots.filter((slot) => slot > getClockTime(now)) : slots;
 }
 
+/** Returns the first date that has a slot to request, or null when there is none. */
+export function findFirstBookableDate(weeklyHours, now = new Date()) {
+  const dates = [getKoreaDate(now), ...listNextWeekDates(now)];
+  return dates.find((date) => listTimeSlots(weeklyHours, date, now).length > 0) ?? null;
+}
+
+export function isOpenAllDay(dayHours) {
+  return dayHours.open === '00:00' && dayHours.close === '24:00';
+}
+
 /**
- * @returns {{ type: 'unknown' | 'open' | 'opensLater' | 'closed', time?: string }} `time` is
- * today's closing time when open, and its opening time when opening later.
+ * @returns {{ type: 'unknown' | 'openAllDay' | 'open' | 'opensLater' | 'closed', time?: string,
+ * date?: string }} `time` is today's closing time when open, and otherwise the next opening time.
+ * `date` is the next opening date when closed for the rest of today.
  */
 export function getOpeningStatus(weeklyHours, now = new Date()) {
   if (!weeklyHours) return { type: 'unknown' };
   const dayHours = weeklyHours[getWeekday(now)];
   const currentTime = getClockTime(now);
-  if (!dayHours || currentTime >= dayHours.close) return { type: 'closed' };
+  if (!dayHours || currentTime >= dayHours.close) {
+    return { type: 'closed', ...findNextOpening(weeklyHours, now) };
+  }
   if (currentTime < dayHours.open) return { type: 'opensLater', time: dayHours.open };
-  return { type: 'open', time: dayHours.close };
+  return isOpenAllDay(dayHours) ? { type: 'openAllDay' } : { type: 'open', time: dayHours.close };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { PROVINCES } from './regions.js';
-import { matchesSearchQuery } from './text.js';
+import { matchesSearchQuery, normalizeSearchText } from './text.js';
 
 const PROVINCE_CODE_LENGTH = 2;
 
@@ -41,10 +41,22 @@ export function getShortProvinceName(province, language) {
   return SHORT_PROVINCE_NAMES[province.code] ?? province.nameKo.slice(0, 2);
 }
 
+/** The name of a province or a district on its own. */
+export function getRegionName({ nameKo, nameEn }, language) {
+  return language === 'ko' ? nameKo : nameEn;
+}
+
+/** Lists the districts of `province` in the alphabetical order of `language`. */
+export function listDistricts(province, language) {
+  return [...province.districts].sort((first, second) =>
+    getRegionName(first, language) < getRegionName(second, language) ? -1 : 1,
+  );
+}
+
 /** District names repeat across provinces, so the result always names the province. */
 export function formatRegion(code, language) {
   const { province, district } = findRegion(code);
-  if (!district) return language === 'ko' ? province.nameKo : province.nameEn;
+  if (!district) return getRegionName(province, language);
   const provinceName = getShortProvinceName(province, language);
   return language === 'ko'
     ? `${provinceName} ${district.nameKo}`
@@ -64,7 +76,17 @@ function getSearchText({ province, district }) {
   ].join(' ');
 }
 
-/** Finds provinces and districts by their Korean or English names. */
+function hasNamePrefix({ province, district }, prefix) {
+  const { nameKo, nameEn } = district ?? province;
+  return [nameKo, nameEn].some((name) => normalizeSearchText(name).startsWith(prefix));
+}
+
+/** Finds provinces and districts in either language. Names that start with `query` come first. */
 export function searchRegions(query) {
-  return REGIONS.filter((region) => matchesSearchQuery(getSearchText(region), query));
+  const prefix = normalizeSearchText(query);
+  const matches = REGIONS.filter((region) => matchesSearchQuery(getSearchText(region), query));
+  return [
+    ...matches.filter((region) => hasNamePrefix(region, prefix)),
+    ...matches.filter((region) => !hasNamePrefix(region, prefix)),
+  ];
 }

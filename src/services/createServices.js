@@ -1,10 +1,12 @@
 import { createConnectionStore } from '../stores/connectionStore';
+import { createConsentStore } from '../stores/consentStore';
 import { createSessionStore } from '../stores/sessionStore';
 import { createToastStore } from '../stores/toastStore';
 import { createApiClient } from './apiClient';
 import { createLocalAccidents } from './localAccidents';
 import { migrateLocalDatabase } from './localMigrations';
 import { openLocalTable } from './localTable';
+import { createLocationService } from './locationService';
 import { createQueryClient } from './queryClient';
 import { createSessionService } from './sessionService';
 import { createSyncService } from './syncService';
@@ -20,6 +22,7 @@ export function createServices(adapters) {
 
   const sessionStore = createSessionStore();
   const connectionStore = createConnectionStore();
+  const consentStore = createConsentStore(userValues);
 
   const api = createApiClient({
     baseUrl: apiUrl,
@@ -55,8 +58,10 @@ export function createServices(adapters) {
     localAccidents,
     session,
     sync: createSyncService({ api, localAccidents, userValues, connectionStore }),
+    location: createLocationService({ api, adapters, consentStore, userValues }),
     sessionStore,
     connectionStore,
+    consentStore,
     toastStore: createToastStore(),
   };
 }

@@ -1,0 +1,72 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { formatRegion } from '../../../domain/regionLookup';
+import { useFormat } from '../../hooks/useFormat';
+import { colors, MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '../../styles/theme';
+import { AppText } from '../AppText';
+import { Touchable } from '../Touchable';
+import { RegionPickerSheet } from './RegionPickerSheet';
+
+/** Names the search area in a navy header, and opens the region picker. */
+export function SearchAreaButton({ searchArea }) {
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { status, area } = searchArea;
+
+  const Icon = area?.region ? MapPin : LocateFixed;
+  const areaName = area?.region
+    ? formatRegion(area.region, language)
+    : t(area ? 'location.nearMe' : 'location.locating');
+
+  return (
+    <>
+      {['locating', 'ready'].includes(status) && (
+        <Touchable
+          aria-label={`${t('location.searchArea')}, ${areaName}`}
+          onPress={() => setIsPickerOpen(true)}
+          style={styles.button}
+        >
+          <Icon size={sizes.icon} color={colors.accentOnDark} />
+          <AppText
+            variant="bodyStrong"
+            color={colors.textOnDark}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.areaName}
+          >
+            {areaName}
+          </AppText>
+          <AppText
+            variant="secondary"
+            color={colors.textSecondaryOnDark}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
+            {t('common.change')}
+          </AppText>
+          <ChevronDown size={sizes.icon} color={colors.textOnDark} />
+        </Touchable>
+      )}
+      {isPickerOpen && (
+        <RegionPickerSheet searchArea={searchArea} onClose={() => setIsPickerOpen(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.touchTarget + spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+    backgroundColor: colors.surfaceOnDark,
+  },
+  areaName: { flex: 1 },
+});
