@@ -87,7 +87,7 @@ export const requests = {
   },
   failure: {
     title: 'Not sent yet',
-    text: 'We kept everything you entered.',
+    text: 'We kept everything you entered, and a request is never sent twice.',
     duplicateTitle: 'Already requested',
     duplicateText: 'To send this one instead, cancel the earlier request first.',
     viewExisting: 'View that request',
@@ -144,7 +144,6 @@ export const requests = {
     },
     confirmedTime: 'Confirmed time',
     partnerNote: 'Their note',
-    address: 'Address',
     copyAddress: 'Copy address',
     sharedTitle: 'What was shared',
     sharedAt: 'You agreed on {{dateTime}}. Nothing else was sent.',

@@ -80,7 +80,7 @@ export const requests = {
   },
   failure: {
     title: '아직 보내지 못했어요',
-    text: '입력한 내용은 그대로 있어요.',
+    text: '입력한 내용은 그대로 있어요. 같은 요청이 두 번 가지는 않아요.',
     duplicateTitle: '이미 요청했어요',
     duplicateText: '새로 보내려면 먼저 보낸 요청을 취소해 주세요.',
     viewExisting: '먼저 보낸 요청 보기',
@@ -137,7 +137,6 @@ export const requests = {
     },
     confirmedTime: '확정된 일정',
     partnerNote: '받은 메시지',
-    address: '주소',
     copyAddress: '주소 복사',
     sharedTitle: '전달한 정보',
     sharedAt: '{{dateTime}}에 동의했어요. 이 밖의 정보는 전달하지 않았어요.',
