@@ -196,6 +196,11 @@ describe('a HIRA file', () => {
     expect((await previewRows([createHiraRow()])).text).toContain('The app does not list them');
   });
 
+  test('adds a hospital whose phone number is a fragment, without the number', async () => {
+    await importRows([createHiraRow({ 전화번호: '---02-' })]);
+    expect(await listPartners()).toMatchObject([{ name: '똠방병원', phone: null }]);
+  });
+
   test('lists a hospital without coordinates by region', async () => {
     await importRows([createHiraRow({ '좌표(X)': '', '좌표(Y)': '' })], statement);
     const { body } = await (await server.signIn()).get('/partners?type=hospital&region=26');

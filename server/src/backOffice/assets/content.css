@@ -69,6 +69,15 @@ a.list-row:is(:hover, :active) {
 .list-row > .icon {
   color: var(--text-secondary);
 }
+@media (width <= 640px) {
+  .list-row {
+    align-items: start;
+    padding-inline: 16px;
+  }
+  .list-row > .icon {
+    display: none;
+  }
+}
 .list-content {
   align-items: center;
   display: flex;

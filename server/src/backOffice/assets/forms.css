@@ -66,7 +66,7 @@
   gap: 12px;
 }
 .button-row > * {
-  flex: 1 1 140px;
+  flex: 1 1 auto;
 }
 details[open] > summary {
   margin-bottom: 16px;
@@ -115,6 +115,9 @@ summary.button {
   flex-wrap: wrap;
   gap: 12px;
 }
+.search-form .button {
+  flex: 1 1 80px;
+}
 .search-form .field {
   flex: 1 1 140px;
 }
@@ -142,9 +145,9 @@ summary.button {
   border-color: var(--primary);
   box-shadow: 0 0 0 2px var(--primary);
 }
-.control:has([aria-invalid='true']) {
-  border-color: var(--tone-text);
-  box-shadow: 0 0 0 1px var(--tone-text);
+.control:not(:focus-within):has([aria-invalid='true']) {
+  border-color: var(--danger);
+  box-shadow: 0 0 0 1px var(--danger);
 }
 .control > :is(input, select, textarea) {
   background: none;
@@ -177,7 +180,7 @@ summary.button {
   padding: 10px 16px;
 }
 .field-error {
-  color: var(--tone-text);
+  color: var(--danger);
   font-size: 0.875rem;
   font-weight: 600;
 }
@@ -187,6 +190,7 @@ summary.button {
   display: flex;
   gap: 12px;
   min-height: 44px;
+  padding-block: 4px;
 }
 .checkbox input {
   accent-color: var(--primary);

@@ -104,6 +104,7 @@ main.container {
   display: flex;
   flex: 1 1 auto;
   gap: 4px;
+  min-height: 44px;
 }
 .title-group .header-link {
   color: inherit;

@@ -16,7 +16,6 @@
   --tone-fill: var(--warning-fill);
 }
 .tone-danger,
-.field-error,
 .button.danger {
   --tone-text: var(--danger);
   --tone-fill: #f8e4de;
@@ -38,7 +37,10 @@ body {
   background: var(--background);
   color: var(--text);
   font:
-    1rem/1.5 system-ui,
+    1rem/1.5 -apple-system,
+    BlinkMacSystemFont,
+    'Segoe UI',
+    Roboto,
     'Apple SD Gothic Neo',
     'Malgun Gothic',
     'Noto Sans CJK KR',

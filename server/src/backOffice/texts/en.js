@@ -195,6 +195,12 @@ export const en = {
     formats: { template: 'Partner template', hira: 'HIRA hospital list' },
     templateText:
       'Rows are matched by externalId. A column that you leave out keeps its stored values.',
+    templateExamples: [
+      ['type', 'hospital, adjuster, repair, rental'],
+      ['region', '11440, or empty to use the address'],
+      ['inpatient, …', 'Y or N'],
+      ['mon – sun', '09:00-18:00, empty when closed'],
+    ],
     hiraText: 'Upload the quarterly 병원정보서비스 file as it comes.',
     downloadTemplate: 'Download the template',
     previewTitle: 'Check before importing',

@@ -187,6 +187,12 @@ export const ko = {
     checkHint: '결과를 보고 확정하기 전에는 아무것도 바뀌지 않아요.',
     formats: { template: '제휴처 양식', hira: '심평원 병원 목록' },
     templateText: 'externalId로 같은 제휴처를 찾아요. 파일에 없는 열은 기존 값을 그대로 둬요.',
+    templateExamples: [
+      ['type', 'hospital, adjuster, repair, rental'],
+      ['region', '11440, 비우면 주소에서 자동으로'],
+      ['inpatient 등', 'Y 또는 N'],
+      ['mon – sun', '09:00-18:00, 쉬는 날은 비움'],
+    ],
     hiraText: '분기마다 나오는 병원정보서비스 파일을 고치지 않고 그대로 올리면 돼요.',
     downloadTemplate: '양식 내려받기',
     previewTitle: '가져오기 전 확인',

@@ -1,6 +1,6 @@
 import { html } from 'hono/html';
 import { createPath } from '../paths.js';
-import { renderCard, renderHint, renderLinkButton } from './components.js';
+import { renderCard, renderFacts, renderHint, renderLinkButton } from './components.js';
 import {
   createForm,
   renderCheckbox,
@@ -47,7 +47,11 @@ export function renderImportFormPage(page, data) {
     page,
     { title: imports.title, section: 'partners', backPath: createPath('/partners') },
     renderColumns(renderUploadForm(createForm(page, data)), [
-      renderCard(imports.formats.template, [renderHint(imports.templateText), templateLink]),
+      renderCard(imports.formats.template, [
+        renderHint(imports.templateText),
+        renderFacts(imports.templateExamples),
+        templateLink,
+      ]),
       renderCard(imports.formats.hira, renderHint(imports.hiraText)),
     ]),
   );

@@ -27,7 +27,8 @@ export function describePartner({ texts, language }, partner) {
     title: partner.name,
     lines: [
       joinParts([texts.partnerTypes[partner.type], formatRegion(partner.region, language)]),
-      joinParts([partner.address, partner.phone]),
+      partner.address,
+      partner.phone,
     ],
   };
 }

@@ -61,12 +61,19 @@ export function parseHeader(cells) {
   return { format, fields, ignoredColumns: ignoredColumns.map(quoteCell) };
 }
 
-/** Returns the fields that HIRA's file has no column for. They apply to new partners only. */
-export function getHiraDefaults({ institutionType }, acceptsAutoInsurance) {
+/** Applies what is particular to HIRA's file to a mapped row. */
+export function adaptHiraRow(row, { institutionType = '', acceptsAutoInsurance }) {
   return {
-    type: 'hospital',
-    acceptsAutoInsurance,
-    inpatient: INPATIENT_INSTITUTION_TYPES.includes(institutionType?.normalize('NFC')),
-    outpatient: true,
+    ...row,
+    // Its region codes are its own, so the address decides the region.
+    values: 'address' in row.values ? { ...row.values, region: null } : row.values,
+    defaults: {
+      type: 'hospital',
+      acceptsAutoInsurance,
+      inpatient: INPATIENT_INSTITUTION_TYPES.includes(institutionType.normalize('NFC')),
+      outpatient: true,
+    },
+    // It holds fragments such as "---02-". Such a number is skipped, and the hospital is not.
+    problems: row.problems.filter(({ field }) => field !== 'phone'),
   };
 }

@@ -1,6 +1,6 @@
 import { parseFields } from '../parseFields.js';
 import { PARTNER_FIELD_SCHEMAS } from '../partnerFields.js';
-import { getHiraDefaults } from './fileFormats.js';
+import { adaptHiraRow } from './fileFormats.js';
 import { quoteCell } from './fileRules.js';
 
 function getTextsByField(fields, cells) {
@@ -34,16 +34,16 @@ export function createRowMapper({ format, fields }, { acceptsAutoInsurance }) {
       return { rowNumber, values, defaults: {}, problems: [{ code: 'EXTRA_CELLS' }] };
     }
 
-    const isHira = format === 'hira';
-    return {
+    const row = {
       rowNumber,
-      // HIRA's region codes are its own, so its address decides the region.
-      values: isHira && 'address' in values ? { ...values, region: null } : values,
-      defaults: isHira ? getHiraDefaults(texts, acceptsAutoInsurance) : {},
+      values,
+      defaults: {},
       problems: [
         ...listKeyProblems(values.externalId, rowNumber),
         ...problems.map((problem) => ({ ...problem, value: quoteCell(texts[problem.field]) })),
       ],
     };
+    if (format !== 'hira') return row;
+    return adaptHiraRow(row, { institutionType: texts.institutionType, acceptsAutoInsurance });
   };
 }
