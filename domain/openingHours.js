@@ -46,8 +46,9 @@ export function getBookingWindow(now = new Date()) {
 /** Lists the start times of the one-hour slots that can still be requested on `date`. */
 export function listTimeSlots(weeklyHours, date, now = new Date()) {
   const { minDate, maxDate } = getBookingWindow(now);
+  if (date < minDate || date > maxDate) return [];
   const dayHours = weeklyHours ? weeklyHours[getWeekday(date)] : ASSUMED_DAY_HOURS;
-  if (!dayHours || date < minDate || date > maxDate) return [];
+  if (!dayHours) return [];
 
   const slots = [];
   for (let slot = dayHours.open; getSlotEndTime(slot) <= dayHours.close;) {

@@ -1,1 +1,20 @@
-export const booking = {};
+export const booking = {
+  careType: 'Type of care',
+  onlyCareType: {
+    outpatient: 'This hospital offers outpatient care only.',
+    inpatient: 'This hospital offers inpatient care only.',
+  },
+  dateHint: 'Up to {{dayCount}} days ahead. Closed days cannot be chosen.',
+  dateHintWithoutHours: 'Up to {{dayCount}} days ahead.',
+  periods: { morning: 'Morning', afternoon: 'Afternoon', evening: 'Evening' },
+  slotHint: 'Each slot is one hour.',
+  slotHintWithoutHours: 'We do not have this hospital’s hours, so these are usual daytime slots.',
+  chooseCareType: 'Choose a type of care.',
+  chooseDate: 'Choose one of the available dates.',
+  chooseDateFirst: 'Choose a date to see its times.',
+  chooseTime: 'Choose a time.',
+  notConfirmed: 'Your time is not confirmed until the hospital replies.',
+  draftKept: 'We kept your earlier choices.',
+  draftPartlyKept: 'Some of your earlier choices are not available here. We kept the rest.',
+  startOver: 'Start over',
+};

@@ -1,1 +1,20 @@
-export const booking = {};
+export const booking = {
+  careType: '진료 구분',
+  onlyCareType: {
+    outpatient: '통원 진료만 하는 병원이에요.',
+    inpatient: '입원 진료만 하는 병원이에요.',
+  },
+  dateHint: '{{dayCount}}일 뒤까지 고를 수 있어요. 휴진일은 고를 수 없어요.',
+  dateHintWithoutHours: '{{dayCount}}일 뒤까지 고를 수 있어요.',
+  periods: { morning: '오전', afternoon: '오후', evening: '저녁' },
+  slotHint: '1시간 단위로 신청해요.',
+  slotHintWithoutHours: '진료 시간이 등록되지 않아 일반적인 낮 시간대를 보여 드려요.',
+  chooseCareType: '진료 구분을 골라 주세요.',
+  chooseDate: '예약할 수 있는 날짜를 골라 주세요.',
+  chooseDateFirst: '날짜를 고르면 시간이 나와요.',
+  chooseTime: '시간을 골라 주세요.',
+  notConfirmed: '예약 시간은 병원이 답한 뒤에 확정돼요.',
+  draftKept: '전에 고른 내용을 그대로 불러왔어요.',
+  draftPartlyKept: '전에 고른 내용 중 이 병원에서 안 되는 항목은 다시 골라 주세요.',
+  startOver: '처음부터 고르기',
+};
