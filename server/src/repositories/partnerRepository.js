@@ -9,7 +9,7 @@ export const partnerColumns = omitColumns(partners, ['searchText', 'searchBigram
 
 const position = sql`point(${partners.lng}, ${partners.lat})`;
 // Code point order, which is 가나다 order for Hangul whatever the database's locale.
-const nameOrder = sql`${partners.name} collate "C"`;
+export const nameOrder = sql`${partners.name} collate "C"`;
 
 /** Every word must occur in the name or a department. The bigram test lets an index apply. */
 export function matchesSearchQuery(searchQuery) {
@@ -33,7 +33,7 @@ function matchesFilter({ type, inpatient, outpatient, searchQuery = '' }) {
   );
 }
 
-function isInRegion(region) {
+export function isInRegion(region) {
   const isProvince = getProvinceCode(region) === region;
   return isProvince ? sql`left(${partners.region}, 2) = ${region}` : eq(partners.region, region);
 }

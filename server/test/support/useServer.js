@@ -7,7 +7,9 @@ import { createCapturedLogger } from './capturedLogger.js';
 
 async function emptyDatabase({ runSql, repositories }, initialRateTable) {
   const tables = await runSql("select tablename from pg_tables where schemaname = 'public'");
-  await runSql(`truncate ${tables.map(({ tablename }) => tablename).join(', ')}`);
+  // One statement satisfies the foreign keys in any order, and is far quicker than TRUNCATE.
+  const deletions = tables.map(({ tablename }) => `_${tablename} as (delete from ${tablename})`);
+  await runSql(`with ${deletions.join(', ')} select`);
   await repositories.rateTables.insert(initialRateTable);
 }
 
