@@ -67,3 +67,8 @@ export const injurySchema = z.object({
 
 export const ACCIDENT_FIELDS = Object.keys(accidentSchema.shape);
 export const INJURY_FIELDS = Object.keys(injurySchema.shape);
+
+/** False while `grade` is unknown. */
+export function isMinorInjury(grade) {
+  return grade >= limits.MIN_MINOR_INJURY_GRADE;
+}

@@ -7,6 +7,7 @@ import { ErrorNotice } from './Notice';
 export function ConfirmSheet({
   confirmLabel,
   cancelLabel,
+  isDisabled,
   mutation,
   onConfirm,
   onClose,
@@ -19,6 +20,7 @@ export function ConfirmSheet({
       <Button
         label={confirmLabel}
         variant="danger"
+        isDisabled={isDisabled}
         isBusy={mutation.isPending}
         onPress={onConfirm}
       />

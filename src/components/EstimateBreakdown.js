@@ -55,8 +55,11 @@ function EstimateLine({ line }) {
   );
 }
 
-/** The total, a bar of its parts and each line with its arithmetic. `estimate` has its `inputs`. */
-export function EstimateBreakdown({ estimate, rateTable }) {
+/**
+ * The total, a bar of its parts, `children`, then each line with its arithmetic. `estimate` has its
+ * `inputs`.
+ */
+export function EstimateBreakdown({ estimate, rateTable, children }) {
   const { t } = useTranslation();
   const { language } = useFormat();
   const lines = describeEstimateLines({ estimate, rateTable, language });
@@ -67,6 +70,7 @@ export function EstimateBreakdown({ estimate, rateTable }) {
           <SecondaryText>{t('estimate.total')}</SecondaryText>
           <Amount amount={estimate.total} />
           <PartsBar lines={lines} />
+          {children}
         </View>
         {lines.map((line) => (
           <EstimateLine key={line.type} line={line} />

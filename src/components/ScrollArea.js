@@ -14,13 +14,12 @@ export function useFieldScroll() {
 export function ScrollArea({ children, ...props }) {
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef(null);
-  const contentRef = useRef(null);
   const focusedFieldRef = useRef(null);
 
   const fieldScroll = useMemo(
     () => ({
       scrollToField(fieldRef) {
-        fieldRef?.current?.measureLayout(contentRef.current, (x, y) => {
+        fieldRef?.current?.measureLayout(scrollRef.current.getInnerViewRef(), (x, y) => {
           scrollRef.current?.scrollTo({
             y: Math.max(y - spacing.lg, 0),
             animated: !isMotionReduced,
@@ -44,7 +43,7 @@ export function ScrollArea({ children, ...props }) {
   return (
     <ScrollView
       ref={scrollRef}
-      innerViewRef={contentRef}
+
       keyboardShouldPersistTaps="handled"
       {...props}
     >

@@ -1,7 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { getNextClaimStep } from '../../domain/claimProgress';
+import { hasEstimate, isDraft } from '../services/localAccidents';
 import { useServices } from './useServices';
+
+// The useFormDraft keys of the forms that edit an accident's own records.
+const RECORD_DRAFT_KEY_PATTERN = /^(?:accident|injury|offer)Draft:(.+)$/;
 
 function compareNewestFirst(first, second) {
   return second.date.localeCompare(first.date) || second.createdAt.localeCompare(first.createdAt);
@@ -16,6 +21,24 @@ export function useAccidents() {
 /** Returns null once the accident has been deleted. */
 export function useAccident(id) {
   return useStore(useServices().localAccidents.store, (accidentsById) => accidentsById[id] ?? null);
+}
+
+export function useAccidentStatus(accident) {
+  return {
+    isDraft: isDraft(accident),
+    refusal: accident.sync.errorCode && { code: accident.sync.errorCode },
+    nextStep: getNextClaimStep({ ...accident, hasEstimate: hasEstimate(accident) }),
+  };
+}
+
+/** Counts the accidents with work that only this phone has: saved drafts or unsaved form values. */
+export function useUnsyncedCount() {
+  const valueKeys = Object.keys(useStore(useServices().userValues.store));
+  const typedIds = valueKeys.map((key) => RECORD_DRAFT_KEY_PATTERN.exec(key)?.[1]).filter(Boolean);
+  const draftIds = useAccidents()
+    .filter(isDraft)
+    .map(({ id }) => id);
+  return new Set([...typedIds, ...draftIds]).size;
 }
 
 /** Each action writes to SQLite, starts a sync and returns without waiting for it. */
@@ -38,11 +61,13 @@ export function useAccidentActions() {
   }, [localAccidents, sync]);
 }
 
-export function useDeleteAccidentMutation() {
+/** `onDeleted` runs even though the deletion unmounts the calling screen. */
+export function useDeleteAccidentMutation({ onDeleted }) {
   const { sync, queryClient } = useServices();
   return useMutation({
     mutationFn: sync.deleteAccident,
     onSuccess: () => {
+      onDeleted();
       queryClient.invalidateQueries();
     },
   });

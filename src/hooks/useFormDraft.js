@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { useStore } from 'zustand';
 import { useServices } from './useServices';
 
 /**
@@ -10,7 +11,8 @@ import { useServices } from './useServices';
  */
 export function useFormDraft({ draftKey, schema, savedValues }) {
   const { userValues } = useServices();
-  const [isDraftRestored, setIsDraftRestored] = useState(userValues.getValue(draftKey) !== null);
+  const hasDraft = useStore(userValues.store, (values) => draftKey in values);
+  const [isDraftRestored, setIsDraftRestored] = useState(hasDraft);
   const form = useForm({
     resolver: zodResolver(schema),
     mode: 'onTouched',
@@ -42,6 +44,5 @@ export function useFormDraft({ draftKey, schema, savedValues }) {
     form.reset(savedValues, { keepErrors: false });
   }
 
-  const hasDraft = () => userValues.getValue(draftKey) !== null;
   return { form, isDraftRestored, hasDraft, deleteDraft, discardDraft };
 }

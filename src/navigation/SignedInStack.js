@@ -6,6 +6,7 @@ import { AccidentFormScreen } from '../screens/AccidentForm/AccidentFormScreen';
 import { AdjusterScreen } from '../screens/Adjuster/AdjusterScreen';
 import { BookingScreen } from '../screens/Booking/BookingScreen';
 import { CreditsScreen } from '../screens/Credits/CreditsScreen';
+import { DeadlinesScreen } from '../screens/Deadlines/DeadlinesScreen';
 import { HospitalDetailScreen } from '../screens/HospitalDetail/HospitalDetailScreen';
 import { OfferCheckScreen } from '../screens/OfferCheck/OfferCheckScreen';
 import { PrivacyScreen } from '../screens/Privacy/PrivacyScreen';
@@ -28,6 +29,7 @@ export function SignedInStack() {
       <Stack.Screen name="AccidentForm" component={AccidentFormScreen} />
       <Stack.Screen name="AccidentDetail" component={AccidentDetailScreen} />
       <Stack.Screen name="OfferCheck" component={OfferCheckScreen} />
+      <Stack.Screen name="Deadlines" component={DeadlinesScreen} />
       <Stack.Screen name="SendToInsurer" component={SendToInsurerScreen} />
       <Stack.Screen name="HospitalDetail" component={HospitalDetailScreen} />
       <Stack.Screen name="Booking" component={BookingScreen} />

@@ -34,7 +34,7 @@ export function createApiClient({ baseUrl, getToken, onUnauthorized, onReachabil
 
   async function sendRequest(method, path, options) {
     const token = getToken();
-    const headers = token ? { Authorization: `Bearer ${token}` } : {};
+    const headers = { ...options?.headers, ...(token && { Authorization: `Bearer ${token}` }) };
     const result = await fetchResult(method, path, { ...options, headers });
 
     if (getToken() !== token) {

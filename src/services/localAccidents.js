@@ -26,6 +26,11 @@ export function isDraft({ sync }) {
   );
 }
 
+/** True once an estimate is saved, or waits to be saved by the next sync. */
+export function hasEstimate({ latestEstimate, sync }) {
+  return latestEstimate !== null || sync.isEstimateRequested;
+}
+
 /** `userValues` entries whose key ends with `:<accident id>` are deleted with that accident. */
 export function createLocalAccidents({ table, userValues, createId }) {
   function updateAccident(id, changes, syncChanges) {

@@ -7,6 +7,7 @@ export const validation = {
   TOO_LONG: 'Use at most {{max}} characters.',
   INVALID_CHARACTER: 'Remove the characters that do not display.',
   AMOUNT_TOO_SMALL: 'Enter the full amount in won.',
+  DATE_REQUIRED: 'Choose a date.',
   FUTURE_DATE: 'The accident date cannot be in the future.',
   DATE_TOO_EARLY: 'Choose a date from 2000 on.',
   INVALID_PHONE: 'Enter a phone number such as 010-1234-5678.',

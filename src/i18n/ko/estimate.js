@@ -1,1 +1,21 @@
-export const estimate = {};
+export const estimate = {
+  total: '예상 합의금',
+  referenceOnly: '참고용 금액이며 절대적인 기준이 아니에요. 기준표 {{version}}',
+  compare: '유사 사례 비교',
+  send: '보험사에 보내기',
+  noGradeText: '합의금은 상해급수를 기준으로 계산해요. 진단명으로 쉽게 찾을 수 있어요.',
+  chooseGrade: '상해급수 찾기',
+  noRates: '기준표를 받으려면 인터넷에 한 번 연결해 주세요.',
+  noRatesText: '그다음부터는 인터넷 없이도 계산할 수 있어요.',
+  lowFigure: '보험사 계산으로는 {{amount}}까지 낮아질 수 있어요.',
+  sameFigure: '보험사 방식으로 계산해도 {{amount}}이에요.',
+  ratesChangedTitle: '기준표가 바뀌어 금액이 달라졌어요',
+  ratesChangedText: '마지막으로 저장한 금액은 {{previous}}이고, 새 기준으로는 {{current}}이에요.',
+  saveWithNewRates: '새 기준으로 저장',
+  seriousTitle: '실제 보상은 훨씬 클 수 있어요',
+  seriousText:
+    '1~11급은 후유장해, 간병비, 향후 수술비가 클 수 있는데 이 계산에는 들어 있지 않아요.',
+  askAdjuster: '손해사정사 무료 상담',
+  exclusionsTitle: '계산에 없는 항목',
+  exclusions: ['병원 치료비', '간병비 (1~5급)', '후유장해, 향후 수술비', '차량 수리비와 렌트비'],
+};

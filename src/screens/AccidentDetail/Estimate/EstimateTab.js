@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import FileMinus from 'lucide-react-native/icons/file-minus';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isMinorInjury } from '../../../../domain/accident';
+import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { Card } from '../../../components/Card';
+import { EstimateBreakdown } from '../../../components/EstimateBreakdown';
+import { EstimateUnavailable } from '../../../components/EstimateUnavailable';
+import { Footer } from '../../../components/Footer';
+import { Footnote } from '../../../components/Footnote';
+import { Notice } from '../../../components/Notice';
+import { ScrollBody } from '../../../components/ScrollBody';
+import { TopicCard } from '../../../components/TopicCard';
+import { useAccidentActions, useAccidentStatus } from '../../../hooks/useAccidents';
+import { useEstimate } from '../../../hooks/useEstimate';
+import { useRateTable } from '../../../hooks/useRateTable';
+import { MAX_BAR_FONT_SCALE } from '../../../styles/theme';
+import { DeadlinesRow } from '../DeadlinesRow';
+import { SyncNotice } from '../SyncNotice';
+import { OfferCheckRow } from './OfferCheckRow';
+import { RateChangeNotice } from './RateChangeNotice';
+
+export function EstimateTab({ accident, onSelectTab }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const rateTable = useRateTable();
+  const estimate = useEstimate(accident);
+  const { nextStep } = useAccidentStatus(accident);
+  const { requestEstimate } = useAccidentActions();
+  const accidentId = accident.id;
+
+  // The first estimate that the user sees is saved, however they reached this tab.
+  useEffect(() => {
+    if (nextStep === 'estimate') requestEstimate(accidentId);
+  }, [nextStep, requestEstimate, accidentId]);
+
+  if (!estimate) {
+    return (
+      <ScrollBody isRefreshable>
+        <EstimateUnavailable accident={accident} onChooseGrade={() => onSelectTab('injury')} />
+        <DeadlinesRow accident={accident} />
+      </ScrollBody>
+    );
+  }
+
+  return (
+    <>
+      <ScrollBody isRefreshable>
+        <SyncNotice accident={accident} />
+        <RateChangeNotice accident={accident} rateTable={rateTable} />
+        {!isMinorInjury(accident.injury.grade) && (
+          <Notice
+            title={t('estimate.seriousTitle')}
+            text={t('estimate.seriousText')}
+            actionLabel={t('estimate.askAdjuster')}
+            onAction={() => navigation.navigate('Adjuster', { accidentId })}
+          />
+        )}
+        <Card>
+          <EstimateBreakdown estimate={estimate} rateTable={rateTable}>
+            <OfferCheckRow accident={accident} estimate={estimate} />
+          </EstimateBreakdown>
+        </Card>
+        <Footnote>{t('estimate.referenceOnly', { version: rateTable.version })}</Footnote>
+        <DeadlinesRow accident={accident} />
+        <TopicCard
+          icon={FileMinus}
+          tone="neutral"
+          title={t('estimate.exclusionsTitle')}
+          items={t('estimate.exclusions', { returnObjects: true })}
+        />
+      </ScrollBody>
+      <Footer>
+        <ButtonRow>
+          <Button
+            label={t('estimate.compare')}
+            variant="secondary"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            onPress={() => onSelectTab('cases')}
+          />
+          <Button
+            label={t('estimate.send')}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            onPress={() => navigation.navigate('SendToInsurer', { accidentId })}
+          />
+        </ButtonRow>
+      </Footer>
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { searchDiagnoses } from '../../../../domain/diagnosisSearch';
+import { Badge } from '../../../components/Badge';
+import { BottomSheet } from '../../../components/BottomSheet';
+import { Button } from '../../../components/Button';
+import { Divider } from '../../../components/Divider';
+import { Footnote } from '../../../components/Footnote';
+import { ListRow } from '../../../components/ListRow';
+import { Notice } from '../../../components/Notice';
+import { SearchField } from '../../../components/SearchField';
+import { useFormat } from '../../../hooks/useFormat';
+import { spacing } from '../../../styles/theme';
+import { GradeGrid } from './GradeGrid';
+
+export function GradePickerSheet({ grade, onSelect, onClose }) {
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  const [query, setQuery] = useState('');
+  const diagnoses = searchDiagnoses(query);
+
+  function renderDiagnosis({ item }) {
+    return (
+      <ListRow
+        title={item[language]}
+        subtitle={item.assumesSurgery && t('injury.assumesSurgery')}
+        trailing={<Badge label={t('common.grade', { grade: item.grade })} />}
+        onPress={() => onSelect(item.grade)}
+      />
+    );
+  }
+
+  const header = (
+    <View style={styles.header}>
+      {diagnoses.length === 0 && <Notice tone="neutral" text={t('injury.noDiagnosis')} />}
+      {(query.trim() === '' || diagnoses.length === 0) && (
+        <GradeGrid grade={grade} onSelect={onSelect} />
+      )}
+      <Footnote>{t('injury.gradeGuide')}</Footnote>
+      {grade !== null && query === '' && (
+        <Button
+          label={t('injury.clearGrade')}
+          variant="text"
+          isCompact
+          onPress={() => onSelect(null)}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <BottomSheet
+      isList
+      title={t('injury.grade')}
+      subtitle={t('injury.gradeScale')}
+      onClose={onClose}
+    >
+      <SearchField label={t('injury.searchDiagnosis')} value={query} onChange={setQuery} />
+      <FlatList
+        data={diagnoses}
+        keyExtractor={({ ko }) => ko}
+        renderItem={renderDiagnosis}
+        ItemSeparatorComponent={Divider}
+        ListHeaderComponent={header}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingBottom: spacing.xs },
+});
