@@ -25,8 +25,9 @@ h1 { margin-top: 12px; font-size: 1.625rem; line-height: 1.25; }
 main { display: grid; grid-template-columns: minmax(0, 1fr); gap: 16px; padding-bottom: 40px; }
 .card { padding: 20px; border: 1px solid var(--border); border-radius: 18px; background: var(--surface); }
 h2, dt { color: var(--text-secondary); font-size: 0.875rem; font-weight: 400; }
-.total { font-size: 2.25rem; font-weight: 700; line-height: 1.3; letter-spacing: -0.02em; }
-.total, td, dd { font-variant-numeric: tabular-nums; }
+/* Shrinks on a narrow phone, so that ten digits stay on one line. */
+.total { font-size: min(2.25rem, 12.5vw - 16px); font-weight: 700; line-height: 1.3; letter-spacing: -0.02em; }
+.total, .line, .sum, dd { font-variant-numeric: tabular-nums; }
 
 .bar { display: block; width: 100%; height: 12px; margin: 12px 0 16px; border-radius: 6px; }
 .bar rect { fill: var(--series); }
@@ -35,22 +36,34 @@ h2, dt { color: var(--text-secondary); font-size: 0.875rem; font-weight: 400; }
 .otherDamages { --series: var(--chart-blue); }
 .futureTreatment { --series: var(--chart-teal); }
 
-table { width: 100%; border-collapse: collapse; }
-tbody tr:first-child > * { padding-top: 12px; border-top: 1px solid var(--divider); }
-th { font-weight: 600; text-align: left; }
-tbody th::before {
+.line {
+  display: grid;
+  grid-template: 'label amount' 'basis basis' / 1fr auto;
+  column-gap: 12px;
+  padding: 12px 0 12px 20px;
+  border-top: 1px solid var(--divider);
+}
+.label { grid-area: label; font-weight: 600; overflow-wrap: normal; }
+.label::before {
   content: '';
   display: inline-block;
   width: 10px;
   height: 10px;
-  margin-right: 10px;
+  margin: 0 10px 0 -20px;
   border-radius: 3px;
   background: var(--series);
 }
-.amount { padding-left: 12px; font-weight: 600; text-align: right; vertical-align: top; white-space: nowrap; }
+.amount { grid-area: amount; font-weight: 600; white-space: nowrap; }
 .deduction .amount { color: var(--danger); }
-.basis { padding: 0 0 12px 20px; color: var(--text-secondary); font-size: 0.875rem; }
-tfoot tr > * { padding-top: 12px; border-top: 2px solid var(--primary); font-size: 1.125rem; font-weight: 700; }
+.basis { grid-area: basis; color: var(--text-secondary); font-size: 0.875rem; }
+.sum {
+  display: flex;
+  justify-content: space-between;
+  padding-top: 12px;
+  border-top: 2px solid var(--primary);
+  font-size: 1.125rem;
+  font-weight: 700;
+}
 
 dl { display: grid; grid-template-columns: repeat(2, 1fr); gap: 16px; }
 dd { font-weight: 600; }
@@ -67,7 +80,11 @@ footer { color: var(--text-secondary); font-size: 0.8125rem; text-align: center;
 .status p { margin-top: 8px; color: var(--text-secondary); }
 .status section + section { margin-top: 24px; padding-top: 12px; border-top: 1px solid var(--divider); }
 
+@media (max-width: 359px) {
+  header > div, main, .card { padding-inline: 14px; }
+}
 @media (min-width: 600px) {
+  .line { grid-template: 'label basis amount' / 12em 1fr auto; align-items: baseline; }
   dl { grid-template-columns: repeat(4, 1fr); }
 }
 
@@ -82,10 +99,10 @@ footer { color: var(--text-secondary); font-size: 0.8125rem; text-align: center;
   main { gap: 10px; padding: 14px 0 0; }
   .card, .notice { padding: 12px 16px; border-radius: 10px; }
   .bar { margin: 6px 0 10px; }
-  tbody tr:first-child > *, tfoot tr > *, .fault { padding-top: 7px; }
-  .basis { padding-bottom: 7px; }
+  .line { padding-block: 6px; }
+  .sum, .fault { padding-top: 9px; }
   dl { gap: 8px 16px; }
   /* A message made of many short lines would otherwise need a second page. */
-  .message { white-space: normal; }
+  .message { white-space: normal; word-break: normal; }
 }
 `;

@@ -18,15 +18,11 @@ function renderPartsBar(lines) {
 }
 
 function renderLine({ type, label, basis, note, amount, isDeduction }) {
-  return html`<tbody class="${isDeduction ? 'deduction' : type}">
-    <tr>
-      <th scope="row">${label}</th>
-      <td class="amount">${isDeduction ? '−' : ''}${formatNumber(amount)}</td>
-    </tr>
-    <tr>
-      <td class="basis" colspan="2">${basis}${note && html`<br />${note}`}</td>
-    </tr>
-  </tbody>`;
+  return html`<li class="line ${isDeduction ? 'deduction' : type}">
+    <p class="label">${label}</p>
+    <p class="amount">${isDeduction ? '−' : ''}${formatNumber(amount)}</p>
+    <p class="basis">${basis}${note && html`<br />${note}`}</p>
+  </li>`;
 }
 
 function renderBreakdown({ estimate, rateTable }, language) {
@@ -37,15 +33,10 @@ function renderBreakdown({ estimate, rateTable }, language) {
     <h2>${texts.estimatedTotal}</h2>
     <p class="total">${total}</p>
     ${renderPartsBar(lines)}
-    <table>
+    <ul>
       ${lines.map(renderLine)}
-      <tfoot>
-        <tr>
-          <th scope="row">${texts.total}</th>
-          <td class="amount">${total}</td>
-        </tr>
-      </tfoot>
-    </table>
+    </ul>
+    <p class="sum"><span>${texts.total}</span> <span>${total}</span></p>
   </section>`;
 }
 
