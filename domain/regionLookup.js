@@ -8,6 +8,9 @@ const PROVINCE_CODE_LENGTH = 2;
 const SHORT_PROVINCE_NAMES = { 12: '전남광주', 43: '충북', 44: '충남', 47: '경북', 48: '경남' };
 const FORMER_PROVINCE_NAMES = { 12: '전라남도 광주광역시', 51: '강원도', 52: '전라북도' };
 
+// The capital area, the other metropolitan cities, then the provinces from north to south.
+const PROVINCE_DISPLAY_ORDER = [11, 41, 28, 26, 27, 30, 31, 36, 51, 43, 44, 52, 12, 47, 48, 50];
+
 /** Every province and district; `district` is null for a whole province. */
 const REGIONS = PROVINCES.flatMap((province) => [
   { code: province.code, lat: province.lat, lng: province.lng, province, district: null },
@@ -44,6 +47,10 @@ export function getShortProvinceName(province, language) {
 /** The name of a province or a district on its own. */
 export function getRegionName({ nameKo, nameEn }, language) {
   return language === 'ko' ? nameKo : nameEn;
+}
+
+export function listProvinces() {
+  return PROVINCE_DISPLAY_ORDER.map((code) => findRegion(String(code)).province);
 }
 
 /** Lists the districts of `province` in the alphabetical order of `language`. */

@@ -1,13 +1,9 @@
-import { expect, test as base } from '../support/fixtures';
-import { createHospitalSteps } from '../support/hospitalSteps';
 import { findNextDate } from '../../test/support/hospitalData';
+import { expect, test } from '../support/hospitalSteps';
 
-const test = base.extend({
-  steps: async ({ page, phone, server, t, language }, use) => {
-    await server.seedDemoData();
-    await phone.blockLocation();
-    await use(createHospitalSteps({ page, t, language }));
-  },
+test.beforeEach(async ({ phone, server }) => {
+  await server.seedDemoData();
+  await phone.blockLocation();
 });
 
 test('a first booking', async ({ page, phone, account, steps, t, captureScreen }) => {
@@ -16,6 +12,7 @@ test('a first booking', async ({ page, phone, account, steps, t, captureScreen }
   await steps.pickRegion('11440');
   await steps.getHospitalCard('새봄신경외과의원').click();
   await steps.pressButton(t('hospitals.book'));
+  await captureScreen('booking-start');
   await captureScreen('booking-first-full', { isFullLength: true });
 
   await steps.pressButton(t('requests.form.review'));

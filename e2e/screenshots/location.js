@@ -1,5 +1,4 @@
-import { expect, test } from '../support/fixtures';
-import { createHospitalSteps, MAPO_POSITION } from '../support/hospitalSteps';
+import { expect, MAPO_POSITION, test } from '../support/hospitalSteps';
 
 const TOKYO_POSITION = { lat: 35.681, lng: 139.767 };
 
@@ -9,9 +8,9 @@ test('first use and the region picker', async ({
   account,
   t,
   language,
+  steps,
   captureScreen,
 }) => {
-  const steps = createHospitalSteps({ page, t, language });
   await phone.openApp(account);
   await steps.openTab('Hospitals');
   await expect(page.getByText(t('location.promptText'))).toBeVisible();
@@ -33,22 +32,19 @@ test('first use and the region picker', async ({
   await captureScreen('location-first-use-offline');
 });
 
-test('location blocked', async ({ page, phone, account, t, language, captureScreen }) => {
-  const steps = createHospitalSteps({ page, t, language });
+test('location blocked', async ({ page, phone, account, t, steps, captureScreen }) => {
   await phone.blockLocation();
   await phone.openApp(account);
   await steps.openTab('Hospitals');
   await expect(page.getByText(t('location.fallbackReasons.denied'))).toBeVisible();
   await captureScreen('location-denied');
-  await captureScreen('location-denied-full', { isFullLength: true });
 
   await steps.openTab('Settings');
   await page.getByRole('button', { name: t('location.openSettings') }).scrollIntoViewIfNeeded();
   await captureScreen('location-settings-blocked');
 });
 
-test('outside Korea', async ({ page, phone, server, account, t, language, captureScreen }) => {
-  const steps = createHospitalSteps({ page, t, language });
+test('outside Korea', async ({ page, phone, server, account, t, steps, captureScreen }) => {
   await server.seedDemoData();
   await phone.allowLocation(TOKYO_POSITION);
   await phone.openApp(account);
@@ -65,8 +61,7 @@ test('outside Korea', async ({ page, phone, server, account, t, language, captur
   await captureScreen('location-remembered-region');
 });
 
-test('waiting for a fix', async ({ page, phone, account, t, language, captureScreen }) => {
-  const steps = createHospitalSteps({ page, t, language });
+test('waiting for a fix', async ({ page, phone, account, t, steps, captureScreen }) => {
   await page.addInitScript(() => {
     navigator.geolocation.getCurrentPosition = () => {};
   });

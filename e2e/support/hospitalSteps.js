@@ -1,10 +1,13 @@
 import { formatDate } from '../../domain/dateText';
 import { findRegion, getRegionName, getShortProvinceName } from '../../domain/regionLookup';
+import { expect, test as base } from './fixtures';
+
+export { expect };
 
 export const MAPO_POSITION = { lat: 37.5549, lng: 126.9239 };
 
 /** The presses that lead through hospital search and booking, in the test's language. */
-export function createHospitalSteps({ page, t, language }) {
+function createHospitalSteps({ page, t, language }) {
   const pressButton = (name) => page.getByRole('button', { name, exact: true }).click();
 
   return {
@@ -37,3 +40,9 @@ export function createHospitalSteps({ page, t, language }) {
     },
   };
 }
+
+export const test = base.extend({
+  steps: async ({ page, t, language }, use) => {
+    await use(createHospitalSteps({ page, t, language }));
+  },
+});

@@ -7,12 +7,14 @@ import { ChipRow } from '../Chip';
 import { OpeningBadge } from './OpeningBadge';
 
 /** The opening status and the care types on offer. */
-export function HospitalBadges({ hospital }) {
+export function HospitalBadges({ hospital, style }) {
   const { t } = useTranslation();
+  const careTypes = listCareTypes(hospital);
+  if (!hospital.weeklyHours && careTypes.length === 0) return null;
   return (
-    <ChipRow style={styles.row}>
+    <ChipRow style={[styles.row, style]}>
       <OpeningBadge weeklyHours={hospital.weeklyHours} />
-      {listCareTypes(hospital).map((careType) => (
+      {careTypes.map((careType) => (
         <Badge key={careType} tone="neutral" label={t(`requests.careTypes.${careType}`)} />
       ))}
     </ChipRow>

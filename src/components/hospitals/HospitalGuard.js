@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Hospital from 'lucide-react-native/icons/hospital';
 import { useTranslation } from 'react-i18next';
+import { useRefreshMutation } from '../../hooks/useConnection';
 import { usePartnerQuery } from '../../hooks/usePartners';
 import { sizes } from '../../styles/theme';
 import { Button } from '../Button';
@@ -14,6 +15,13 @@ import { Skeleton, SkeletonBlock, SkeletonCard } from '../Skeleton';
 function HospitalFallback({ query }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const refresh = useRefreshMutation();
+
+  function findAnotherHospital() {
+    // The cached list still holds this hospital.
+    refresh.mutate();
+    navigation.popTo('Main', { screen: 'Hospitals' });
+  }
 
   if (query.data || query.error?.code === 'NOT_FOUND') {
     return (
@@ -23,10 +31,7 @@ function HospitalFallback({ query }) {
         title={t('hospitals.unavailableTitle')}
         text={query.data?.name}
       >
-        <Button
-          label={t('hospitals.findAnother')}
-          onPress={() => navigation.popTo('Main', { screen: 'Hospitals' })}
-        />
+        <Button label={t('hospitals.findAnother')} onPress={findAnotherHospital} />
       </EmptyState>
     );
   }

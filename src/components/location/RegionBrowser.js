@@ -7,8 +7,8 @@ import {
   getRegionName,
   getShortProvinceName,
   listDistricts,
+  listProvinces,
 } from '../../../domain/regionLookup';
-import { PROVINCES } from '../../../domain/regions';
 import { useFormat } from '../../hooks/useFormat';
 import { sizes, spacing } from '../../styles/theme';
 import { AppText } from '../AppText';
@@ -32,7 +32,7 @@ function ProvinceLevel({ selectedCode, onOpen }) {
         {t('location.provinces')}
       </AppText>
       <OptionGrid minColumnWidth={MIN_COLUMN_WIDTHS[language]}>
-        {PROVINCES.map((province) => (
+        {listProvinces().map((province) => (
           <RegionTile
             key={province.code}
             label={getShortProvinceName(province, language)}

@@ -68,7 +68,7 @@ function FirstUseChoice({ searchArea, partnerType }) {
 function RegionFallback({ searchArea }) {
   const { t } = useTranslation();
   const { fallbackReason, enableLocation, selectRegion } = searchArea;
-  const reasonText = fallbackReason ? `${t(`location.fallbackReasons.${fallbackReason}`)} ` : '';
+  const reasonText = fallbackReason ? `${t(`location.fallbackReasons.${fallbackReason}`)}\n` : '';
   return (
     <>
       <Card>

@@ -45,7 +45,6 @@ export const hospitals = {
   address: 'Address',
   copyAddress: 'Copy address',
   emergency: 'In an emergency, call 119',
-  callEmergency: 'Call 119',
   book: 'Book a visit',
   notBookable: 'This hospital cannot be booked in the app. Please contact it directly.',
   unavailableTitle: 'This hospital is no longer listed',

@@ -43,7 +43,6 @@ export const hospitals = {
   address: '주소',
   copyAddress: '주소 복사',
   emergency: '응급 상황에는 119에 전화하세요',
-  callEmergency: '119 전화 걸기',
   book: '진료 예약',
   notBookable: '이 병원은 앱에서 예약할 수 없어요. 병원에 직접 문의해 주세요.',
   unavailableTitle: '더 이상 안내하지 않는 병원이에요',

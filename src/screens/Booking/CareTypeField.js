@@ -1,4 +1,5 @@
 import Bed from 'lucide-react-native/icons/bed';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,15 +9,16 @@ import { Field } from '../../components/form/Field';
 import { useFormField } from '../../components/form/useFormField';
 import { Touchable } from '../../components/Touchable';
 import { useColumnWidth } from '../../hooks/useColumnWidth';
-import { colors, radii, sizes, spacing } from '../../styles/theme';
+import { colors, radii, sizes, spacing, tones } from '../../styles/theme';
 
 const ICONS = { outpatient: Stethoscope, inpatient: Bed };
+const MIN_OPTION_WIDTH = sizes.column - spacing.lg;
 
 function CareTypeOption({ careType, isSelected, onPress }) {
   const { t } = useTranslation();
-  const flexBasis = useColumnWidth(sizes.textArea);
-  const Icon = ICONS[careType];
-  const color = isSelected ? colors.textOnDark : colors.text;
+  const flexBasis = useColumnWidth(MIN_OPTION_WIDTH);
+  const Icon = isSelected ? CircleCheck : ICONS[careType];
+  const color = isSelected ? colors.primary : colors.textSecondary;
   return (
     <Touchable
       role="radio"
@@ -24,7 +26,7 @@ function CareTypeOption({ careType, isSelected, onPress }) {
       onPress={onPress}
       style={[styles.option, isSelected && styles.selectedOption, { flexBasis }]}
     >
-      <Icon size={sizes.icon} color={isSelected ? colors.accentOnDark : colors.primary} />
+      <Icon size={sizes.icon} color={color} />
       <AppText variant="bodyStrong" color={color}>
         {t(`requests.careTypes.${careType}`)}
       </AppText>
@@ -39,7 +41,7 @@ export function CareTypeField({ control, hospital }) {
   const label = t('booking.careType');
   return (
     <Field
-      ref={fieldProps.ref}
+      {...fieldProps}
       label={label}
       hint={careTypes.length === 1 && t(`booking.onlyCareType.${careTypes[0]}`)}
       errorText={errorCode && t('booking.chooseCareType')}
@@ -73,5 +75,9 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
-  selectedOption: { borderColor: colors.primary, backgroundColor: colors.primary },
+  selectedOption: {
+    borderWidth: sizes.borderStrong,
+    borderColor: colors.primary,
+    backgroundColor: tones.info.fill,
+  },
 });

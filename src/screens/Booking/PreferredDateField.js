@@ -4,6 +4,7 @@ import { getBookingWindow, listTimeSlots } from '../../../domain/openingHours';
 import { Field } from '../../components/form/Field';
 import { useFormField } from '../../components/form/useFormField';
 import { MonthCalendar } from '../../components/MonthCalendar';
+import { useFieldScroll } from '../../components/ScrollArea';
 
 export function PreferredDateField({ control, hospital: { weeklyHours }, now }) {
   const { t } = useTranslation();
@@ -11,10 +12,18 @@ export function PreferredDateField({ control, hospital: { weeklyHours }, now }) 
     control,
     name: 'preferredDate',
   });
+  const fieldScroll = useFieldScroll();
   const hasSlots = (date) => listTimeSlots(weeklyHours, date, now).length > 0;
+
+  function selectDate(date) {
+    onChange(date);
+    // With the calendar at the top, that date's time slots come into view beneath it.
+    fieldScroll.scrollToField(fieldProps.ref);
+  }
+
   return (
     <Field
-      ref={fieldProps.ref}
+      {...fieldProps}
       label={t('requests.fields.preferredDate')}
       hint={t(weeklyHours ? 'booking.dateHint' : 'booking.dateHintWithoutHours', {
         dayCount: MAX_BOOKING_DAYS_AHEAD,
@@ -24,7 +33,7 @@ export function PreferredDateField({ control, hospital: { weeklyHours }, now }) 
       <MonthCalendar
         // A draft can hold a date that has passed, or that another hospital offered.
         value={hasSlots(value) ? value : null}
-        onChange={onChange}
+        onChange={selectDate}
         isDateEnabled={hasSlots}
         {...getBookingWindow(now)}
       />

@@ -55,13 +55,15 @@ export function TimeSlotField({ control, hospital: { weeklyHours, hours }, now }
   const label = t('requests.fields.timeSlot');
 
   if (slots.length === 0) {
-    return <Field ref={fieldProps.ref} label={label} hint={t('booking.chooseDateFirst')} />;
+    return (
+      <Field {...fieldProps} label={label} hint={t('booking.chooseDateFirst')} errorText={null} />
+    );
   }
 
   const dateText = formatDate(date, 'weekdayDate');
   return (
     <Field
-      ref={fieldProps.ref}
+      {...fieldProps}
       label={label}
       aside={
         <AppText variant="secondaryStrong" color={colors.primary}>

@@ -1,5 +1,4 @@
 import Phone from 'lucide-react-native/icons/phone';
-import Siren from 'lucide-react-native/icons/siren';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isBookable } from '../../../domain/booking';
@@ -13,10 +12,9 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { useDeviceActions } from '../../hooks/useDeviceActions';
 import { MAX_BAR_FONT_SCALE, spacing } from '../../styles/theme';
 import { AddressCard } from './AddressCard';
+import { EmergencyRow } from './EmergencyRow';
 import { HospitalSummaryCard } from './HospitalSummaryCard';
 import { WeeklyHoursCard } from './WeeklyHoursCard';
-
-const EMERGENCY_PHONE = '119';
 
 function HospitalDetail({ hospital, distanceMeters, onBook }) {
   const { t } = useTranslation();
@@ -27,13 +25,7 @@ function HospitalDetail({ hospital, distanceMeters, onBook }) {
       <ScrollBody isRefreshable>
         <HospitalSummaryCard hospital={hospital} distanceMeters={distanceMeters} />
         {!canBook && <Notice text={t('hospitals.notBookable')} />}
-        <Notice
-          tone="warning"
-          icon={Siren}
-          title={t('hospitals.emergency')}
-          actionLabel={t('hospitals.callEmergency')}
-          onAction={() => dialPhone(EMERGENCY_PHONE)}
-        />
+        <EmergencyRow />
         <WeeklyHoursCard hospital={hospital} />
         <AddressCard hospital={hospital} />
       </ScrollBody>

@@ -1,4 +1,5 @@
 /** @import { Partner } from '../../api/schema' */
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Hospital from 'lucide-react-native/icons/hospital';
 import { StyleSheet, View } from 'react-native';
 import { formatDistance } from '../../../domain/coordinates';
@@ -9,7 +10,7 @@ import { Card } from '../../components/Card';
 import { HospitalBadges } from '../../components/hospitals/HospitalBadges';
 import { IconTile } from '../../components/IconTile';
 import { useFormat } from '../../hooks/useFormat';
-import { colors, spacing } from '../../styles/theme';
+import { colors, sizes, spacing } from '../../styles/theme';
 
 /**
  * `isCompact` limits each text to one line. `isDistrictShown` suits a province's list, where the
@@ -29,7 +30,7 @@ export function HospitalCard({ hospital, isCompact, isDistrictShown, style, ...p
     .join(' · ');
 
   return (
-    <Card style={[styles.card, style]} {...props}>
+    <Card style={[styles.card, isCompact && styles.compactCard, style]} {...props}>
       {!isCompact && <IconTile icon={Hospital} tone="success" />}
       <View style={styles.content}>
         <View style={styles.titleRow}>
@@ -42,19 +43,26 @@ export function HospitalCard({ hospital, isCompact, isDistrictShown, style, ...p
             </AppText>
           )}
         </View>
-        <SecondaryText numberOfLines={numberOfLines} style={styles.description}>
+        <SecondaryText numberOfLines={numberOfLines}>
           {description || address || formatRegion(region, language)}
         </SecondaryText>
-        <HospitalBadges hospital={hospital} />
+        <HospitalBadges hospital={hospital} style={styles.badges} />
       </View>
+      {isCompact && <ChevronRight size={sizes.icon} color={colors.textSecondary} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row' },
+  compactCard: {
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.md,
+    paddingRight: spacing.sm,
+  },
   content: { flex: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   name: { flex: 1 },
-  description: { marginBottom: spacing.sm },
+  badges: { marginTop: spacing.sm },
 });

@@ -66,6 +66,6 @@ const styles = StyleSheet.create({
   list: { flexGrow: 0, flexShrink: 0 },
   content: { paddingHorizontal: SIDE_MARGIN, paddingVertical: spacing.md },
   page: { paddingHorizontal: CARD_INSET },
-  card: { flexGrow: 1, paddingVertical: spacing.md, borderWidth: sizes.borderStrong },
+  card: { flexGrow: 1, borderWidth: sizes.borderStrong },
   selectedCard: { borderColor: colors.accent },
 });
