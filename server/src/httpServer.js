@@ -8,14 +8,29 @@ const MAX_WEBSOCKET_MESSAGE_BYTES = 4096;
 const DRAIN_TIMEOUT_MS = 15_000;
 const IDLE_CHECK_INTERVAL_MS = 20;
 
+function trackSockets(server) {
+  const sockets = new Set();
+  server.on('connection', (socket) => {
+    sockets.add(socket);
+    socket.once('close', () => sockets.delete(socket));
+  });
+  return sockets;
+}
+
+function closeIdleSockets(server, sockets) {
+  server.closeIdleConnections();
+  // Node does not count as idle a connection that a browser or a proxy opened ahead of need.
+  for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
+}
+
 /** Stops listening, and lets the requests in flight finish for up to DRAIN_TIMEOUT_MS. */
-async function drainServer(server, webSocketServer) {
+async function drainServer(server, sockets) {
   // close() ends only the keep-alive connections that are idle at that moment.
-  const idleTimer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
-  const timeoutTimer = setTimeout(() => {
-    server.closeAllConnections();
-    for (const socket of webSocketServer.clients) socket.terminate();
-  }, DRAIN_TIMEOUT_MS);
+  const idleTimer = setInterval(() => closeIdleSockets(server, sockets), IDLE_CHECK_INTERVAL_MS);
+  const timeoutTimer = setTimeout(
+    () => sockets.forEach((socket) => socket.destroy()),
+    DRAIN_TIMEOUT_MS,
+  );
   await new Promise((resolve) => server.close(resolve));
   clearInterval(idleTimer);
   clearTimeout(timeoutTimer);
@@ -36,10 +51,11 @@ export async function startHttpServer({ createApp, middleware = [], ...serveOpti
     fetch: root.fetch,
     websocket: { server: webSocketServer },
   });
+  const sockets = trackSockets(server);
   await once(server, 'listening');
 
   const url = `http://${serveOptions.hostname ?? 'localhost'}:${server.address().port}`;
   for (const handler of middleware) root.use(handler);
   root.route('/', createApp(url));
-  return { url, close: () => drainServer(server, webSocketServer) };
+  return { url, close: () => drainServer(server, sockets) };
 }

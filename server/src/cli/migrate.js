@@ -1,11 +1,8 @@
 import { readDatabaseUrl } from '../configuration.js';
 import { migrateDatabase } from '../db/migrateDatabase.js';
+import { runCommand } from './runCommand.js';
 
-try {
+await runCommand(async () => {
   await migrateDatabase(readDatabaseUrl(process.env));
   console.log('The database is up to date.');
-} catch (error) {
-  const { message, code } = error.cause ?? error;
-  console.error(`Migration failed: ${message || code}`);
-  process.exitCode = 1;
-}
+});

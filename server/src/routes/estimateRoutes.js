@@ -15,6 +15,7 @@ export function addEstimateRoutes(addRoute, { repositories }) {
       summary: 'Save an estimate from the stored records; 200 with the latest one if unchanged',
       params: idParamsSchema,
       body: z.object({ rateTableVersion: createRequiredTextSchema(MAX_VERSION_LENGTH).optional() }),
+      isBodyOptional: true,
       responses: { 200: estimateResponseSchema, 201: estimateResponseSchema },
       errors: ['GRADE_REQUIRED', 'UNKNOWN_RATE_TABLE'],
     },

@@ -17,6 +17,10 @@ function toJsonContent(schema) {
   return { 'application/json': { schema } };
 }
 
+function describeBody({ body, isBodyOptional }) {
+  return { required: !isBodyOptional, content: toJsonContent(body) };
+}
+
 function listErrorCodes({ isPublic, params, query, body, errors = [] }) {
   return [
     (params || query || body) && 'INVALID_INPUT',
@@ -45,7 +49,7 @@ function describeResponses(route) {
 
 /**
  * Returns `addRoute(route, handler)`. The route's schemas both validate and document it:
- * - `params`, `query`, `body`: zod schemas of the input;
+ * - `params`, `query`, `body`: zod schemas of the input; a body is required unless `isBodyOptional`;
  * - `responses`: a schema for each success status, or null when it has no body;
  * - `errors`: its error codes, beyond those that every such route has;
  * - `isPublic`: skips the session check, which is otherwise on.
@@ -66,7 +70,7 @@ export function createRouteRegistrar(api, repositories) {
         summary,
         security: isPublic ? [] : [{ session: [] }],
         middleware: [!isPublic && checkSession, body && limitBody, ...middleware].filter(Boolean),
-        request: { params, query, body: body && { required: true, content: toJsonContent(body) } },
+        request: { params, query, body: body && describeBody(route) },
         responses: describeResponses(route),
       },
       handler,

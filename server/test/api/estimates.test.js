@@ -5,7 +5,7 @@ import { useServer } from '../support/useServer.js';
 
 const server = useServer();
 
-function postEstimate(client, accidentId, body = {}) {
+function postEstimate(client, accidentId, body) {
   return client.post(`/accidents/${accidentId}/estimates`, body);
 }
 

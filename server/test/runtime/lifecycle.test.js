@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createTemporaryDatabase, runAdminStatement } from '../../dev/localDatabase.js';
 import { migrateDatabase } from '../../src/db/migrateDatabase.js';
@@ -94,6 +96,15 @@ describe('SIGTERM', () => {
       await expect.poll(isListening).toBe(false);
     });
     expect([response.status, await exitCode]).toEqual([201, 0]);
+  });
+
+  test('does not wait for a connection that has sent nothing', async () => {
+    const { url, child, anonymous } = await startProductionProcess(server);
+    const { hostname, port } = new URL(url);
+    await once(connect(port, hostname), 'connect');
+    await anonymous.get('/health');
+    child.kill('SIGTERM');
+    await expect.poll(() => child.exitCode).toBe(0);
   });
 
   test('tells hub clients to reconnect', async () => {
