@@ -1,46 +1,45 @@
-// Steps that several tests take. `t` gives the app's texts in the test's language.
+import { getButton, openFirstAccident, selectTab } from './appSteps';
+import { expect, test as base } from './fixtures';
 
-export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
+/** The presses that lead to similar cases, sharing and the adjuster form, in the test's language. */
+function createClaimSteps({ page, phone, server, account, t }) {
+  const pressButton = (name) => getButton(page, name).click();
+
+  /** Starts the app signed in. `tab` is a key of the `accident.tabs` texts. */
+  async function openAccidentTab(tab) {
+    await phone.openApp(account);
+    await openFirstAccident(page, t);
+    await selectTab(page, t(`accident.tabs.${tab}`));
+  }
+
+  return {
+    pressButton,
+    openAccidentTab,
+    tickShareConsent: () => page.getByRole('checkbox', { name: t('share.consent') }).click(),
+
+    /** Creates an accident estimated at 2,364,000, whose only similar cases have these `totals`. */
+    async seedComparison(totals) {
+      await account.createAccident({ injury: {} });
+      await server.runSql('UPDATE accidents SET is_sampled = true');
+      await server.seedSamples(totals.map((total) => ({ total })));
+    },
+
+    async openSendToInsurer() {
+      await openAccidentTab('estimate');
+      await pressButton(t('estimate.send'));
+    },
+
+    async openAdjuster() {
+      await phone.openApp(account);
+      await pressButton(t('home.shortcuts.Adjuster'));
+    },
+  };
 }
 
-export function getTextbox(page, name) {
-  return page.getByRole('textbox', { name, exact: true });
-}
+export { expect };
 
-/** Screens beneath the top one stay in the DOM, so only visible text counts. */
-export function getVisibleText(page, text) {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
-}
-
-export async function selectTab(page, name) {
-  await page.getByRole('tab', { name, exact: true }).click();
-}
-
-export async function openFirstAccident(page, t) {
-  await page
-    .getByRole('button', { name: t('estimate.total') })
-    .first()
-    .click();
-  await page.getByRole('tab', { name: t('accident.tabs.estimate'), exact: true }).waitFor();
-}
-
-/** Fills the accident form for today, as a driver with 20% of the fault. */
-export async function fillAccidentForm(page, t) {
-  await page.getByRole('button', { name: t('accident.date') }).click();
-  await page.getByRole('radio', { name: t('accident.today') }).click();
-  await page.getByRole('radio', { name: t('accident.roles.driver') }).click();
-  await getTextbox(page, t('accident.fault')).fill('20');
-  await getTextbox(page, t('accident.insurer')).fill('삼성화재');
-}
-
-export async function chooseGrade(page, t, grade) {
-  await page.getByRole('button', { name: t('injury.grade') }).click();
-  await page.getByRole('radio', { name: t('common.grade', { grade }), exact: true }).click();
-}
-
-export async function requestCode(page, t, contact) {
-  await getTextbox(page, t('signIn.contactLabel')).fill(contact);
-  await getButton(page, t('signIn.sendCode')).click();
-  await getTextbox(page, t('signIn.codeLabel')).waitFor();
-}
+export const test = base.extend({
+  steps: async ({ page, phone, server, account, t }, use) => {
+    await use(createClaimSteps({ page, phone, server, account, t }));
+  },
+});

@@ -1,5 +1,4 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { useServices } from './useServices';
 import { useUserValue } from './useUserValue';
 
@@ -16,14 +15,12 @@ export function useSimilarCasesQuery({ accidentId, criteria, isWhatIf }) {
     queryKey: ['similarCases', criteria],
     async queryFn() {
       const cases = await api.get('/cases', { params: { query: criteria } });
-      return { ...cases, criteria, fetchedAt: new Date().toISOString() };
+      const comparison = { ...cases, criteria, fetchedAt: new Date().toISOString() };
+      if (!isWhatIf) storeComparison(comparison);
+      return comparison;
     },
     placeholderData: keepPreviousData,
   });
-
-  useEffect(() => {
-    if (data && !isPlaceholderData && !isWhatIf) storeComparison(data);
-  }, [data, isPlaceholderData, isWhatIf, storeComparison]);
 
   const comparison = data ?? (error && !isWhatIf ? storedComparison : null);
   return { comparison, error, isPlaceholderData, isFetching, refetch };

@@ -2,7 +2,7 @@ export const adjuster = {
   title: 'Adjuster consultation',
   freeTitle: 'The consultation is free',
   freeText:
-    'An independent loss adjuster talks your claim through with you. Hiring one afterwards is not free, and is up to you.',
+    'Talk to an independent loss adjuster. Hiring one afterwards is not free, and is up to you.',
   choose: 'Who should call you?',
   any: 'Any adjuster',
   anyText: 'Our staff find one for you',
@@ -12,6 +12,5 @@ export const adjuster = {
   loadFailed: 'We could not load the adjusters',
   consultation: 'About the call',
   contactTime: 'Preferred contact time',
-  note: 'Note',
   notePlaceholder: 'For example: the offer seems low and I am still in treatment.',
 };

@@ -11,7 +11,7 @@ export const cases = {
   lowest: 'Lowest',
   highest: 'Highest',
   allEqual: 'All the same',
-  outlierNote: 'Estimates far from the rest share one bar, past the break.',
+  outlierNote: 'Far-off amounts share the bar past the break.',
   range: '{{from}} – {{to}}',
   middleHalf: 'Middle half',
   yourEstimate: 'Your estimate',

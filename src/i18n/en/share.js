@@ -1,8 +1,5 @@
 export const share = {
   title: 'Send to insurer',
-  noEstimateTitle: 'There is no estimate to send yet',
-  noEstimateText: 'Enter your injury grade and treatment, then come back here.',
-  goToEstimate: 'Finish the estimate',
   privacyTitle: 'The handler sees only this page',
   privacyText:
     'It has no name, contact details, claim number or accident description. Your income does show, in the lost-income line.',
@@ -20,7 +17,7 @@ export const share = {
       'A reference only, not an absolute standard. It leaves out treatment bills, nursing costs, lasting disability, future surgery and vehicle costs.',
   },
   message: 'Message',
-  messagePlaceholder: 'Please review this estimate and its basis.',
+  messagePlaceholder: 'For example: please review this estimate and its basis.',
   messageHint: 'It appears on the page as written, with any name or number that you put in it.',
   consent: 'I agree to share this page',
   consentDescription:

@@ -52,10 +52,11 @@ export function AdjusterScreen({ route }) {
     }),
   });
   const { control } = flow.form;
+  const isSent = flow.outcomes.some(({ request }) => request);
 
   const header = (
     <ScreenHeader title={t('adjuster.title')}>
-      {!flow.submission && <SearchAreaButton searchArea={searchArea} />}
+      {!isSent && <SearchAreaButton searchArea={searchArea} />}
     </ScreenHeader>
   );
 
@@ -88,7 +89,7 @@ export function AdjusterScreen({ route }) {
           <TextField
             control={control}
             name="note"
-            label={t('adjuster.note')}
+            label={t('requests.fields.note')}
             placeholder={t('adjuster.notePlaceholder')}
             maxLength={MAX_NOTE_LENGTH}
             isOptional

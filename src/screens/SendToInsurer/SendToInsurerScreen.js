@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import Calculator from 'lucide-react-native/icons/calculator';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccidentGuard } from '../../components/AccidentGuard';
-import { Button } from '../../components/Button';
-import { EmptyState, ErrorState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/EmptyState';
+import { EstimateUnavailable } from '../../components/EstimateUnavailable';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollBody } from '../../components/ScrollBody';
@@ -37,21 +36,12 @@ function SharesPlaceholder({ query }) {
 }
 
 function NoEstimate({ accident }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const tab = accident.injury?.grade ? 'estimate' : 'injury';
+  const openInjuryTab = () =>
+    navigation.popTo('AccidentDetail', { accidentId: accident.id, tab: 'injury' });
   return (
     <ScrollBody>
-      <EmptyState
-        icon={Calculator}
-        title={t('share.noEstimateTitle')}
-        text={t('share.noEstimateText')}
-      >
-        <Button
-          label={t('share.goToEstimate')}
-          onPress={() => navigation.popTo('AccidentDetail', { accidentId: accident.id, tab })}
-        />
-      </EmptyState>
+      <EstimateUnavailable accident={accident} onChooseGrade={openInjuryTab} />
     </ScrollBody>
   );
 }

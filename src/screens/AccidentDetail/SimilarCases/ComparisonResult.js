@@ -38,17 +38,19 @@ function ComparisonSkeleton() {
   );
 }
 
-function LastResultNotice({ query: { comparison, refetch } }) {
+function LastResultNotice({ query: { comparison, refetch }, criteria }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const { formatCriteria } = useCaseText();
+  // The injury may have been edited since the result was stored.
+  const storedCriteriaText = formatCriteria(comparison.criteria);
   // Offline, the screen's banner already offers to reconnect.
   const isOnline = useIsOnline();
   return (
     <Notice
       icon={History}
       title={t('cases.lastResult', { date: formatDate(comparison.fetchedAt, 'dateTime') })}
-      text={formatCriteria(comparison.criteria)}
+      text={storedCriteriaText !== formatCriteria(criteria) && storedCriteriaText}
       actionLabel={isOnline ? t('common.retry') : undefined}
       onAction={refetch}
     />
@@ -75,7 +77,7 @@ function NotEnoughCases({ accidentId, onOpenWhatIf }) {
 }
 
 /** Every state of useSimilarCasesQuery. The previous result fades while the next one loads. */
-export function ComparisonResult({ query, accidentId, userTotal, onOpenWhatIf }) {
+export function ComparisonResult({ query, criteria, accidentId, onOpenWhatIf }) {
   const { t } = useTranslation();
   const { comparison, error, isPlaceholderData } = query;
   if (!comparison && error) {
@@ -85,10 +87,10 @@ export function ComparisonResult({ query, accidentId, userTotal, onOpenWhatIf })
 
   return (
     <View aria-busy={isPlaceholderData} style={[styles.result, isPlaceholderData && styles.faded]}>
-      {error && <LastResultNotice query={query} />}
+      {error && <LastResultNotice query={query} criteria={criteria} />}
       {comparison.summary ? (
         <>
-          <SummaryCard comparison={comparison} userTotal={userTotal} />
+          <SummaryCard comparison={comparison} userTotal={criteria.total} />
           <Footnote>{t('cases.explanation')}</Footnote>
           <ClosestCases samples={comparison.samples} />
         </>

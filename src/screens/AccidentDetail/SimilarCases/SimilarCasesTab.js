@@ -32,7 +32,7 @@ function Comparison({ accident }) {
       <ComparisonResult
         query={query}
         accidentId={accident.id}
-        userTotal={total}
+        criteria={criteria}
         onOpenWhatIf={isWhatIfExpanded ? undefined : () => setIsWhatIfExpanded(true)}
       />
     </ScrollBody>

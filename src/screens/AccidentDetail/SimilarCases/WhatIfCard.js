@@ -83,10 +83,12 @@ export function WhatIfCard({ criteria, isWhatIf, isExpanded, onToggle, onChange,
     <Card isList>
       <DividedList>
         <Touchable aria-expanded={isExpanded} onPress={onToggle} style={styles.header}>
-          <AppText variant="secondaryStrong" style={styles.criteria}>
+          <AppText variant="secondary" style={styles.criteria}>
             {formatCriteria(criteria)}
           </AppText>
-          <SecondaryText color={colors.primary}>{t('cases.whatIf')}</SecondaryText>
+          <AppText variant="secondaryStrong" color={colors.primary}>
+            {t('cases.whatIf')}
+          </AppText>
           <Icon size={sizes.iconSmall} color={colors.primary} />
         </Touchable>
         {isExpanded && <WhatIfControls criteria={criteria} onChange={onChange} />}

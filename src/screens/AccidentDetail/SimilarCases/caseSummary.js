@@ -6,20 +6,23 @@ const MIN_PERCENT_SAMPLE_COUNT = 20;
 const MIN_OUTLIER_WIDTH_RATIO = 2;
 
 const getBinWidth = ({ from, to }) => to - from + 1;
+const isInRange = (amount, { from, to }) => from <= amount && amount <= to;
 
 /**
  * Adds the chart's flags to each bin. The API gathers outliers in a wider first or last bin, so an
  * inner bin has the regular width. Without an inner bin, the regular width is the smallest one.
  */
-export function classifyBins({ histogram, lowerQuartile, upperQuartile }, userTotal) {
+export function classifyBins({ histogram, median, lowerQuartile, upperQuartile }, userTotal) {
   const regularWidth = histogram.length > 2 ? getBinWidth(histogram[1]) : ROUNDING_UNIT;
+  const middleHalf = { from: lowerQuartile, to: upperQuartile };
   return histogram.map((bin) => {
     const isOutlier = getBinWidth(bin) > regularWidth * MIN_OUTLIER_WIDTH_RATIO;
+    const isCenteredInMiddleHalf = isInRange((bin.from + bin.to) / 2, middleHalf);
     return {
       ...bin,
       isOutlier,
-      isInMiddleHalf: !isOutlier && bin.from <= upperQuartile && bin.to >= lowerQuartile,
-      hasUserTotal: bin.from <= userTotal && userTotal <= bin.to,
+      isInMiddleHalf: !isOutlier && (isCenteredInMiddleHalf || isInRange(median, bin)),
+      hasUserTotal: isInRange(userTotal, bin),
     };
   });
 }
