@@ -4,7 +4,7 @@ import {
   getTextbox,
   openFirstAccident,
   selectTab,
-} from '../support/claimSteps';
+} from '../support/appSteps';
 import { expect, test } from '../support/fixtures';
 
 test('accident form', async ({ page, phone, account, t, captureScreen }) => {

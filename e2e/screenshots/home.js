@@ -1,5 +1,5 @@
 import { addToDate, getKoreaDate } from '../../domain/koreaTime';
-import { fillAccidentForm, getButton } from '../support/claimSteps';
+import { fillAccidentForm, getButton } from '../support/appSteps';
 import { test } from '../support/fixtures';
 
 test('loading', async ({ page, phone, server, account, captureScreen }) => {

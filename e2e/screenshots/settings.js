@@ -1,4 +1,4 @@
-import { getButton, selectTab } from '../support/claimSteps';
+import { getButton, selectTab } from '../support/appSteps';
 import { test } from '../support/fixtures';
 
 test('settings', async ({ page, phone, account, t, captureScreen }) => {

@@ -1,4 +1,4 @@
-import { getButton, getTextbox, requestCode } from '../support/claimSteps';
+import { getButton, getTextbox, requestCode } from '../support/appSteps';
 import { test } from '../support/fixtures';
 
 test('welcome', async ({ page, phone, t, captureScreen }) => {

@@ -56,7 +56,7 @@ export function ScreenHeader({ title, subtitle, isRoot, overline, action, childr
         </View>
         {action}
       </View>
-      {!isKeyboardVisible && children}
+      {children && <View style={isKeyboardVisible && styles.collapsed}>{children}</View>}
     </NavyGradient>
   );
 }
@@ -77,4 +77,6 @@ const styles = StyleSheet.create({
   },
   backButton: { marginLeft: -spacing.md, marginRight: -spacing.sm },
   titles: { flex: 1 },
+  // The children stay mounted, because the keyboard may belong to a sheet that they opened.
+  collapsed: { height: 0, overflow: 'hidden', marginTop: -spacing.sm },
 });

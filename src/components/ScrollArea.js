@@ -3,6 +3,9 @@ import { Keyboard, ScrollView } from 'react-native';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { spacing } from '../styles/theme';
 
+// Leaves the top edge of a field's card in view.
+const FIELD_TOP_MARGIN = spacing.xxxl + spacing.xs;
+
 const FieldScrollContext = createContext(null);
 
 /** Returns `{ scrollToField(fieldRef), setFocusedField(fieldRef) }`, or null outside a ScrollArea. */
@@ -21,7 +24,7 @@ export function ScrollArea({ children, ...props }) {
       scrollToField(fieldRef) {
         fieldRef?.current?.measureLayout(scrollRef.current.getInnerViewRef(), (x, y) => {
           scrollRef.current?.scrollTo({
-            y: Math.max(y - spacing.lg, 0),
+            y: Math.max(y - FIELD_TOP_MARGIN, 0),
             animated: !isMotionReduced,
           });
         });

@@ -43,10 +43,9 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceOnDark,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xxs,
     borderRadius: radii.tile,
   },
   selectedSegment: { backgroundColor: colors.surface },

@@ -16,8 +16,7 @@ export function useFormDraft({ draftKey, schema, savedValues }) {
   const form = useForm({
     resolver: zodResolver(schema),
     mode: 'onTouched',
-    values: { ...savedValues, ...userValues.getValue(draftKey) },
-    resetOptions: { keepErrors: true, keepTouched: true, keepIsSubmitted: true },
+    defaultValues: { ...savedValues, ...userValues.getValue(draftKey) },
   });
 
   useEffect(
@@ -34,6 +33,13 @@ export function useFormDraft({ draftKey, schema, savedValues }) {
     [form, userValues, draftKey, savedValues],
   );
 
+  useEffect(() => {
+    const draft = userValues.getValue(draftKey) ?? {};
+    for (const [name, value] of Object.entries(savedValues)) {
+      if (!(name in draft) && form.getValues(name) !== value) form.setValue(name, value);
+    }
+  }, [form, userValues, draftKey, savedValues]);
+
   function deleteDraft() {
     userValues.setValue(draftKey, null);
     setIsDraftRestored(false);
@@ -41,7 +47,7 @@ export function useFormDraft({ draftKey, schema, savedValues }) {
 
   function discardDraft() {
     deleteDraft();
-    form.reset(savedValues, { keepErrors: false });
+    form.reset(savedValues);
   }
 
   return { form, isDraftRestored, hasDraft, deleteDraft, discardDraft };

@@ -2,7 +2,7 @@ export const accident = {
   title: 'Accident on {{date}}',
   summary: '{{role}} · your fault {{faultPct}}%',
   tabs: {
-    injury: 'Injury & treatment',
+    injury: 'Injury &\ntreatment',
     estimate: 'Estimate',
     cases: 'Similar cases',
     requests: 'Requests',

@@ -7,8 +7,8 @@ export const estimate = {
   chooseGrade: 'Find my grade',
   noRates: 'Connect once to load rates.',
   noRatesText: 'After that, estimates work without a connection.',
-  lowFigure: "An insurer's figure may be as low as {{amount}}.",
-  sameFigure: "An insurer's usual grounds leave it at {{amount}}.",
+  lowFigure: 'Their figure may be as low as {{amount}}',
+  sameFigure: 'Their usual grounds leave it at {{amount}}',
   ratesChangedTitle: 'New rates changed your estimate',
   ratesChangedText:
     'Your last saved estimate was {{previous}}. With the new rates it is {{current}}.',

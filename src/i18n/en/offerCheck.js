@@ -3,6 +3,7 @@ export const offerCheck = {
   lowFigure: 'Low figure',
   estimate: 'Your estimate',
   offer: 'Their offer',
+  offerPin: 'Offer',
   gap: 'An insurer may count up to {{amount}} less',
   noGap: 'The usual grounds do not lower your estimate',
   noOffer: 'Enter their offer below to see where it stands.',

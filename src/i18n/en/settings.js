@@ -1,5 +1,5 @@
 export const settings = {
-  signedInAs: 'You sign in with this',
+  signedInAs: 'Signed in',
   profile: 'Name and callback number',
   profileEmpty: 'Asked with your first request',
   profileNote:

@@ -3,6 +3,7 @@ export const offerCheck = {
   lowFigure: '낮게 본 금액',
   estimate: '내 예상 합의금',
   offer: '보험사 제시액',
+  offerPin: '제시액',
   gap: '보험사는 최대 {{amount}} 적게 계산할 수 있어요',
   noGap: '보험사 방식으로 계산해도 금액이 같아요',
   noOffer: '제시액을 입력하면 어디쯤인지 보여 드려요.',

@@ -5,46 +5,8 @@ import { AppText, Heading, SecondaryText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { DividedList } from '../../components/Divider';
 import { useFormat } from '../../hooks/useFormat';
-import { chartColors, colors, radii, sizes, spacing } from '../../styles/theme';
-
-const MARKER_COLORS = {
-  lowFigure: chartColors.blue,
-  estimate: chartColors.navy,
-  offer: chartColors.gold,
-};
-
-// The share of the track that stays empty beyond the smallest and the largest amount.
-const MARGIN_PCT = 8;
-
-function createPositionScale(amounts) {
-  const min = Math.min(...amounts);
-  const range = Math.max(...amounts) - min;
-  return (amount) =>
-    range === 0 ? 50 : MARGIN_PCT + ((amount - min) / range) * (100 - 2 * MARGIN_PCT);
-}
-
-/** The rows below it are its text equivalent. */
-function Track({ points, lowerBoundTotal, estimateTotal }) {
-  const getPositionPct = createPositionScale(points.map(({ amount }) => amount));
-  const rangeStyle = {
-    left: `${getPositionPct(lowerBoundTotal)}%`,
-    right: `${100 - getPositionPct(estimateTotal)}%`,
-  };
-  return (
-    <View aria-hidden style={styles.track}>
-      <View style={[styles.range, rangeStyle]} />
-      {points.map(({ name, amount }) => (
-        <View
-          key={name}
-          style={[
-            styles.trackMarker,
-            { left: `${getPositionPct(amount)}%`, backgroundColor: MARKER_COLORS[name] },
-          ]}
-        />
-      ))}
-    </View>
-  );
-}
+import { radii, sizes, spacing } from '../../styles/theme';
+import { MARKER_COLORS, RangeTrack } from './RangeTrack';
 
 function useComparisonText({ lowerBoundTotal, estimateTotal, offerAmount }) {
   const { t } = useTranslation();
@@ -81,7 +43,7 @@ export function OfferScale(props) {
         <Heading>{title}</Heading>
         <SecondaryText>{text}</SecondaryText>
       </View>
-      <Track points={points} lowerBoundTotal={lowerBoundTotal} estimateTotal={estimateTotal} />
+      <RangeTrack {...props} />
       <DividedList>
         {[...points]
           .sort((first, second) => first.amount - second.amount)
@@ -102,24 +64,6 @@ export function OfferScale(props) {
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.xs },
   texts: { gap: spacing.xs },
-  track: {
-    height: sizes.bar,
-    justifyContent: 'center',
-    marginTop: spacing.md,
-    marginBottom: spacing.xs,
-    borderRadius: radii.pill,
-    backgroundColor: colors.divider,
-  },
-  range: { position: 'absolute', height: '100%', backgroundColor: chartColors.muted },
-  trackMarker: {
-    position: 'absolute',
-    width: sizes.iconLarge + spacing.xs,
-    height: sizes.iconLarge + spacing.xs,
-    marginLeft: -(sizes.iconLarge + spacing.xs) / 2,
-    borderRadius: radii.pill,
-    borderWidth: sizes.borderStrong * 2,
-    borderColor: colors.surface,
-  },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,11 +1,13 @@
+import Check from 'lucide-react-native/icons/check';
 import Languages from 'lucide-react-native/icons/languages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../components/BottomSheet';
-import { Chip, ChipRow } from '../../components/Chip';
+import { DividedList } from '../../components/Divider';
 import { ListRow } from '../../components/ListRow';
 import { useLanguage } from '../../hooks/useLanguage';
 import { LANGUAGE_NAMES } from '../../i18n/resources';
+import { colors, sizes } from '../../styles/theme';
 
 export function LanguageSetting() {
   const { t } = useTranslation();
@@ -27,16 +29,20 @@ export function LanguageSetting() {
       />
       {isOpen && (
         <BottomSheet title={t('settings.language')} onClose={() => setIsOpen(false)}>
-          <ChipRow role="radiogroup" aria-label={t('settings.language')}>
+          <DividedList>
             {Object.entries(LANGUAGE_NAMES).map(([code, name]) => (
-              <Chip
+              <ListRow
                 key={code}
-                label={name}
-                isSelected={code === language}
+                role="radio"
+                aria-checked={code === language}
+                title={name}
+                trailing={
+                  code === language && <Check size={sizes.iconLarge} color={colors.primary} />
+                }
                 onPress={() => selectLanguage(code)}
               />
             ))}
-          </ChipRow>
+          </DividedList>
         </BottomSheet>
       )}
     </>

@@ -22,11 +22,11 @@ export function OfferCheckRow({ accident, estimate }) {
       style={styles.row}
     >
       <View style={styles.texts}>
-        <AppText variant="secondary" color={tones.warning.color}>
-          {t(textKey, { amount: formatWon(lowerBoundTotal) })}
-        </AppText>
         <AppText variant="secondaryStrong" color={tones.warning.color}>
           {t('offerCheck.title')}
+        </AppText>
+        <AppText variant="caption" color={tones.warning.color}>
+          {t(textKey, { amount: formatWon(lowerBoundTotal) })}
         </AppText>
       </View>
       <ChevronRight size={sizes.icon} color={tones.warning.color} />
