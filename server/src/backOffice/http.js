@@ -27,9 +27,13 @@ export function redirectTo(context, path, notice) {
   return context.redirect(createPath(path, { notice }), 303);
 }
 
+function rejectMalformedBody() {
+  throw new HTTPException(400);
+}
+
 /** Returns the submitted text of each of `fields`; an absent one is empty. */
 export async function readForm(context, fields) {
-  const body = await readBody(context);
+  const body = await context.req.parseBody().catch(rejectMalformedBody);
   return Object.fromEntries(
     fields.map((field) => {
       const text = typeof body[field] === 'string' ? body[field] : '';
@@ -39,10 +43,9 @@ export async function readForm(context, fields) {
   );
 }
 
-export function readBody(context) {
-  return context.req.parseBody().catch(() => {
-    throw new HTTPException(400);
-  });
+/** Returns a multipart body as FormData. Hono's parseBody would keep further copies of a file. */
+export function readUpload(context) {
+  return context.req.raw.formData().catch(rejectMalformedBody);
 }
 
 /** Reads query parameters, and treats one that fails its schema as absent. */

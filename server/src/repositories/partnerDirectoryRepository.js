@@ -2,16 +2,8 @@ import { PARTNER_TYPES } from '@jemok/domain/sharedFields.js';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { partners } from '../db/schema/partners.js';
 import { getPage } from './paging.js';
-import { matchesSearchQuery, partnerColumns } from './partnerRepository.js';
+import { isInRegion, matchesSearchQuery, nameOrder, partnerColumns } from './partnerRepository.js';
 import { getFirstRow } from './queryHelpers.js';
-
-const nameOrder = sql`${partners.name} collate "C"`;
-
-function isInRegion(region) {
-  return region.length === 2
-    ? sql`left(${partners.region}, 2) = ${region}`
-    : eq(partners.region, region);
-}
 
 function followsPartner(id) {
   const cursorName = sql`(select name collate "C" from partners where id = ${id})`;

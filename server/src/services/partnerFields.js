@@ -1,5 +1,5 @@
 // Parses a partner's fields from text. The partner form and the file import share these schemas.
-import { createRequiredTextSchema, createTextSchema } from '@jemok/domain/fieldSchemas.js';
+import { createTextSchema } from '@jemok/domain/fieldSchemas.js';
 import { MAX_NOTE_LENGTH, MAX_PHONE_LENGTH } from '@jemok/domain/limits.js';
 import { WEEKDAYS } from '@jemok/domain/openingHours.js';
 import { findRegion } from '@jemok/domain/regionLookup.js';
@@ -20,7 +20,7 @@ const BOOLEANS_BY_NAME = createLookup([
 const CLOSED_DAY_NAMES = ['', '-', 'closed', '휴무', '휴진'];
 
 const DAY_HOURS_PATTERN = /^(\d{1,2}:[0-5]\d) ?[-~–—∼] ?(\d{1,2}:[0-5]\d)$/;
-const DECIMAL_PATTERN = /^[+-]?\d+(?:[.,]\d+)?$/;
+const DECIMAL_PATTERN = /^[+-]?\d+(?:[.,]\d+)?(?:e[+-]?\d{1,2})?$/;
 const PHONE_PATTERN = /^[+(]?\d[\d ().~–-]{5,}\d$/;
 // What a spreadsheet leaves of a long number, and of a phone number's leading zero.
 const SCIENTIFIC_NOTATION_PATTERN = /^\d(?:[.,]\d+)?e\+\d+$/i;
@@ -30,16 +30,27 @@ function createLookup(entries) {
   return new Map(entries.flatMap(([value, names]) => names.map((name) => [name, value])));
 }
 
+/** Pasted text brings tabs, no-break spaces and line breaks; each run becomes one space. */
+function createLineSchema(maxLength = MAX_FIELD_LENGTH) {
+  return createTextSchema(maxLength).overwrite((text) => text.replace(/\s+/g, ' '));
+}
+
+function createMultilineSchema() {
+  return createTextSchema(MAX_NOTE_LENGTH).overwrite((text) => text.replace(/[^\S\n]+/g, ' '));
+}
+
 /** `parse` receives width- and case-folded text, and returns undefined to report `errorCode`. */
 function createParsedSchema(errorCode, parse) {
-  return createTextSchema(MAX_FIELD_LENGTH)
+  return createLineSchema()
     .transform((text) => parse(text.normalize('NFKC').toLowerCase()))
     .refine((value) => value !== undefined, errorCode);
 }
 
 function parseRegion(text) {
   if (text === '') return null;
-  return findRegion(text)?.code ?? findRegionCodeByAddress(text) ?? undefined;
+  // A spreadsheet may format a code as a number: 26,140 or 26140.0.
+  const code = text.replace(/[.,]0{1,2}$|[., ]/g, '');
+  return findRegion(code)?.code ?? findRegionCodeByAddress(text) ?? undefined;
 }
 
 function parseCoordinate(text) {
@@ -66,17 +77,17 @@ const dayHoursSchema = createParsedSchema('INVALID_HOURS', parseDayHours);
 
 /** In the order of the template's columns. A null `region` means "derive it from the address". */
 export const PARTNER_FIELD_SCHEMAS = {
-  externalId: createTextSchema(MAX_FIELD_LENGTH)
+  externalId: createLineSchema()
     .refine((text) => !SCIENTIFIC_NOTATION_PATTERN.test(text), 'SPREADSHEET_NUMBER')
     .transform((text) => text || null),
   type: createParsedSchema('INVALID_TYPE', (text) => TYPES_BY_NAME.get(text)),
-  name: createRequiredTextSchema(MAX_FIELD_LENGTH),
-  address: createTextSchema(MAX_FIELD_LENGTH),
+  name: createLineSchema().min(1, 'REQUIRED'),
+  address: createLineSchema(),
   region: createParsedSchema('UNKNOWN_REGION', parseRegion),
   lat: coordinateSchema,
   lng: coordinateSchema,
   // Stored as written: public files hold local and nationwide numbers that have no E.164 form.
-  phone: createTextSchema(MAX_PHONE_LENGTH)
+  phone: createLineSchema(MAX_PHONE_LENGTH)
     .normalize('NFKC')
     .refine(
       (text) => !MISSING_ZERO_PATTERN.test(text) && !SCIENTIFIC_NOTATION_PATTERN.test(text),
@@ -84,11 +95,11 @@ export const PARTNER_FIELD_SCHEMAS = {
     )
     .refine((text) => text === '' || PHONE_PATTERN.test(text), 'INVALID_PHONE')
     .transform((text) => text || null),
-  departments: createTextSchema(MAX_NOTE_LENGTH).transform(splitDepartments),
+  departments: createMultilineSchema().transform(splitDepartments),
   acceptsAutoInsurance: booleanSchema,
   inpatient: booleanSchema,
   outpatient: booleanSchema,
-  hours: createTextSchema(MAX_NOTE_LENGTH),
+  hours: createMultilineSchema(),
   ...Object.fromEntries(WEEKDAYS.map((weekday) => [weekday, dayHoursSchema])),
 };
 

@@ -61,6 +61,8 @@ describe('a file as people save it reads like a clean one', () => {
     ['O and X', withBooleans('O', 'x')],
     ['decimal commas', createCsv(ROWS.map((row) => ({ ...row, lat: '37,556' })))],
     ['hours with a tilde', CLEAN_CSV.replaceAll('09:00-18:00', '9:00 ~ 18:00')],
+    ['no-break spaces', CLEAN_CSV.replaceAll(' ', '\u00A0')],
+    ['a coordinate with an exponent', CLEAN_CSV.replaceAll('37.556', '3.7556E+01')],
     ['decomposed Hangul', CLEAN_CSV.normalize('NFD')],
   ])('%s', async (_, content) => {
     expect(await readValues(content)).toEqual(await readValues(CLEAN_CSV));
@@ -76,6 +78,12 @@ describe('a file as people save it reads like a clean one', () => {
     const values = await readValues(workbook, { fileName: 'partners.XLSX' });
     expect(values).toEqual(await readValues(CLEAN_CSV));
   });
+});
+
+test.each(['26140', '26,140', '26140.0', '부산 서구'])('the region %j is 26140', async (region) => {
+  expect(await readValues(createCsv([createTemplateRow({ region })]))).toMatchObject([
+    { region: '26140' },
+  ]);
 });
 
 test('row numbers count title and empty rows, as a spreadsheet does', async () => {

@@ -8,10 +8,9 @@ import { ROW_OUTCOMES } from '../../services/partnerImport/planRow.js';
 import { TEMPLATE_CSV } from '../../services/partnerImport/template.js';
 import {
   numericCursorSchema,
-  readBody,
-  readForm,
   readId,
   readQuery,
+  readUpload,
   redirectTo,
   renderView,
 } from '../http.js';
@@ -44,8 +43,7 @@ export function createImportRoutes({ repositories }) {
   );
 
   routes.post('/', limitUploadSize, async (context) => {
-    const values = await readForm(context, ['encoding', 'acceptsAutoInsurance']);
-    const { file } = await readBody(context);
+    const { file, ...values } = Object.fromEntries(await readUpload(context));
     if (!file?.name) return refuseFile(context, { problem: { code: 'FILE_REQUIRED' }, values });
 
     const { partnerImport, problem } = await previewImport(repositories, file, {
