@@ -4,7 +4,7 @@ import { buildSample } from '../../dev/factories.js';
 import { INITIAL_RATE_TABLE } from '../../dev/fakeBackend/repositories/initialRateTable.js';
 import { describeContract, LATER, NOW } from '../support/repositoryFixtures.js';
 
-const band = { grade: 12, minDays: 2, maxDays: 8 };
+const band = { grade: 12, days: 5 };
 
 describeContract((repositories) => {
   test('the initial rate table is installed', async () => {
@@ -37,10 +37,20 @@ describeContract((repositories) => {
     ]);
   });
 
+  test('concurrent inserts into overlapping bands are all counted', async () => {
+    const insertSample = (hospitalDays) =>
+      repositories.caseSamples.insertMany([buildSample({ hospitalDays })]);
+    await Promise.all([8, 2, 7, 3, 6, 4, 5].map(insertSample));
+    expect(await repositories.caseSamples.countTotals(band)).toMatchObject([{ count: 7 }]);
+  });
+
+  test('an empty band has no totals', async () => {
+    expect(await repositories.caseSamples.countTotals(band)).toEqual([]);
+  });
+
   test('a listed sample has no id or month', async () => {
     await repositories.caseSamples.insertMany([buildSample()]);
     const samples = await repositories.caseSamples.listClosest(band, {
-      days: 5,
       visits: 0,
       limit: 5,
     });
@@ -63,7 +73,6 @@ describeContract((repositories) => {
         .slice(0, 50);
 
       const closest = await repositories.caseSamples.listClosest(band, {
-        days: 5,
         visits,
         limit: 50,
       });

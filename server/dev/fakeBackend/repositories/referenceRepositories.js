@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { SIMILAR_CASE_DAY_RADIUS } from '@jemok/domain/limits.js';
 import { matchesSearchQuery } from '@jemok/domain/text.js';
 import { calculateDistanceMeters } from '../../haversine.js';
 import { compareBy } from './store.js';
@@ -12,10 +13,10 @@ export function createRateTableRepository({ rateTables }) {
 }
 
 export function createCaseSampleRepository({ caseSamples }) {
-  function listBand({ grade, minDays, maxDays }) {
+  function listBand({ grade, days }) {
     return caseSamples
       .filter({ grade })
-      .filter(({ hospitalDays }) => hospitalDays >= minDays && hospitalDays <= maxDays);
+      .filter(({ hospitalDays }) => Math.abs(hospitalDays - days) <= SIMILAR_CASE_DAY_RADIUS);
   }
 
   return {
@@ -31,11 +32,11 @@ export function createCaseSampleRepository({ caseSamples }) {
         .sort(compareBy(({ total }) => total));
     },
 
-    listClosest: async (band, { days, visits, limit }) =>
+    listClosest: async (band, { visits, limit }) =>
       listBand(band)
         .sort(
           compareBy(
-            ({ hospitalDays }) => Math.abs(hospitalDays - days),
+            ({ hospitalDays }) => Math.abs(hospitalDays - band.days),
             ({ outpatientVisits }) => Math.abs(outpatientVisits - visits),
             ({ id }) => id,
           ),

@@ -22,7 +22,9 @@ export const caseSamples = pgTable(
   ],
 );
 
-// Totals are multiples of 1,000 won, so these counts stay few and still give exact statistics.
+// How many samples have each total, in the band around `hospitalDays`; a sample counts in seven
+// bands. Totals are multiples of 1,000 won, so the rows stay few and still give exact statistics.
+// Changing SIMILAR_CASE_DAY_RADIUS needs a migration that refills this table.
 export const caseTotalCounts = pgTable(
   'case_total_counts',
   {
@@ -31,5 +33,14 @@ export const caseTotalCounts = pgTable(
     total: money().notNull(),
     count: integer().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.grade, table.hospitalDays, table.total] })],
+  (table) => [
+    primaryKey({ columns: [table.grade, table.hospitalDays, table.total] }),
+    // Lets a band be read from the index alone.
+    index('case_total_counts_band_index').on(
+      table.grade,
+      table.hospitalDays,
+      table.total,
+      table.count,
+    ),
+  ],
 );

@@ -1,0 +1,1 @@
+CREATE INDEX "case_total_counts_band_index" ON "case_total_counts" USING btree ("grade","hospital_days","total","count");
