@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useAccidents } from './useAccidents';
 import { useServices } from './useServices';
 import { useToast } from './useToast';
 
@@ -8,11 +9,14 @@ export function useRequestNavigation() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { userValues } = useServices();
+  const [newestAccident] = useAccidents();
   const showToast = useToast();
 
   function openHospitals(accidentId) {
-    if (accidentId) {
-      userValues.setValue('bookingDraft', { ...userValues.getValue('bookingDraft'), accidentId });
+    const draft = userValues.getValue('bookingDraft');
+    const selectedAccidentId = draft?.accidentId ?? newestAccident?.id;
+    if (accidentId && accidentId !== selectedAccidentId) {
+      userValues.setValue('bookingDraft', { ...draft, accidentId });
     }
     navigation.popTo('Main', { screen: 'Hospitals' });
   }

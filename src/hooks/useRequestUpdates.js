@@ -19,7 +19,7 @@ export function useRequestUpdates() {
   const isConnected = useStore(connectionStore, (state) => state.isConnected);
 
   // Only an observed query is refetched, and no screen may be showing this one.
-  useRequestsQuery();
+  useRequestsQuery({ notifyOnChangeProps: [] });
 
   const handleStatusChange = useEffectEvent((change) => {
     const request = findCachedRequest(queryClient, change.id);

@@ -16,7 +16,7 @@ const STORED_REQUESTS_KEY = 'requests';
  * The last response is stored on the phone, so that an appointment can be looked up offline.
  * @returns {import('@tanstack/react-query').UseQueryResult<ServiceRequest[]>} Newest first.
  */
-export function useRequestsQuery() {
+export function useRequestsQuery(options) {
   const { api, userValues } = useServices();
   return useQuery({
     queryKey: REQUESTS_QUERY_KEY,
@@ -26,6 +26,7 @@ export function useRequestsQuery() {
       userValues.setValue(STORED_REQUESTS_KEY, requests);
       return requests;
     },
+    ...options,
   });
 }
 

@@ -8,7 +8,7 @@
  * @property {string} consentAt
  */
 import { isRequestOpen } from '../../domain/requestStatus';
-import { isRefusal } from './apiError';
+import { NETWORK_ERROR } from './apiError';
 
 async function saveContact({ api, userValues }, { name, phone }) {
   const user = userValues.getValue('user');
@@ -59,7 +59,7 @@ export function isSettled(outcome) {
 }
 
 export function isRetryable({ error }) {
-  return Boolean(error) && !isRefusal(error);
+  return error?.code === NETWORK_ERROR || error?.status === 429 || error?.status >= 500;
 }
 
 /**

@@ -4,6 +4,7 @@ import { useCancelRequestMutation } from '../../hooks/useRequests';
 import { useToast } from '../../hooks/useToast';
 import { Card } from '../Card';
 import { ConfirmSheet } from '../ConfirmSheet';
+import { Notice } from '../Notice';
 import { RequestSummary } from './RequestSummary';
 
 export function CancelRequestSheet({ request, onClose }) {
@@ -23,13 +24,15 @@ export function CancelRequestSheet({ request, onClose }) {
   // The refetch that follows a lost response can show that the cancellation did arrive.
   if (request.status === 'cancelled') return null;
 
+  const isAnswered = request.status !== 'pending';
   return (
     <ConfirmSheet
       icon={Ban}
       title={t('requests.cancel.title')}
-      subtitle={t('requests.cancel.text')}
+      subtitle={isAnswered ? null : t('requests.cancel.text')}
       confirmLabel={t('requests.cancel.confirm')}
-      cancelLabel={t(request.status === 'pending' ? 'requests.cancel.keep' : 'common.close')}
+      cancelLabel={t(isAnswered ? 'common.close' : 'requests.cancel.keep')}
+      isDisabled={isAnswered}
       mutation={mutation}
       onConfirm={cancelRequest}
       onClose={onClose}
@@ -37,6 +40,7 @@ export function CancelRequestSheet({ request, onClose }) {
       <Card>
         <RequestSummary request={request} />
       </Card>
+      {isAnswered && !mutation.isError && <Notice text={t('errors.REQUEST_NOT_PENDING')} />}
     </ConfirmSheet>
   );
 }

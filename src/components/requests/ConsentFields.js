@@ -53,7 +53,7 @@ export function ConsentFields({ type, details, excludedFields, onToggleField }) 
 }
 
 const styles = StyleSheet.create({
-  list: { borderTopWidth: sizes.border, borderTopColor: colors.divider, marginBottom: -spacing.md },
+  list: { borderTopWidth: sizes.border, borderTopColor: colors.divider, marginBottom: -spacing.sm },
   row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
   texts: {
     flex: 1,

@@ -6,32 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { isDuplicate, isRetryable } from '../../services/requestSubmission';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
-import { Checkbox } from '../Checkbox';
+import { AgreementField } from '../form/AgreementField';
 import { ConsentFields } from './ConsentFields';
 import { FailureNotice } from './FailureNotice';
 
 // The grade is health data that the user did not enter for this request, so it is opt-in.
 const INITIALLY_EXCLUDED_FIELDS = ['injuryGrade'];
-
-function ConsentFooter({ submitLabel, isSending, onConfirm }) {
-  const { t } = useTranslation();
-  const [isAgreed, setIsAgreed] = useState(false);
-  return (
-    <>
-      <Checkbox
-        label={t('requests.consent.agree')}
-        isChecked={isAgreed || isSending}
-        onChange={setIsAgreed}
-      />
-      <Button
-        label={submitLabel}
-        isDisabled={!isAgreed && !isSending}
-        isBusy={isSending}
-        onPress={onConfirm}
-      />
-    </>
-  );
-}
 
 function FailureFooter({ flow }) {
   const { t } = useTranslation();
@@ -61,6 +41,8 @@ export function ConsentSheet({ flow }) {
   const { submission, outcomes, isSending } = flow;
   const { types, partner, details } = submission;
   const [excludedFields, setExcludedFields] = useState(INITIALLY_EXCLUDED_FIELDS);
+  const [isAgreed, setIsAgreed] = useState(false);
+  const [rejectedSubmitCount, setRejectedSubmitCount] = useState(0);
 
   if (outcomes.length > 0) {
     const isAlreadyRequested = outcomes.every(isDuplicate);
@@ -90,6 +72,10 @@ export function ConsentSheet({ flow }) {
   }
 
   function confirmConsent() {
+    if (!isAgreed) {
+      setRejectedSubmitCount((count) => count + 1);
+      return;
+    }
     const entries = Object.entries(details).filter(([field]) => !excludedFields.includes(field));
     flow.confirmConsent(Object.fromEntries(entries));
   }
@@ -106,10 +92,10 @@ export function ConsentSheet({ flow }) {
       }
       subtitle={t(`requests.consent.purpose.${textKey}`)}
       footer={
-        <ConsentFooter
-          submitLabel={t(`requests.consent.submit.${textKey}`)}
-          isSending={isSending}
-          onConfirm={confirmConsent}
+        <Button
+          label={t(`requests.consent.submit.${textKey}`)}
+          isBusy={isSending}
+          onPress={confirmConsent}
         />
       }
       onClose={flow.closeConsent}
@@ -119,6 +105,14 @@ export function ConsentSheet({ flow }) {
         details={details}
         excludedFields={excludedFields}
         onToggleField={toggleField}
+      />
+      {/* After the fields, so that a small screen cannot hide some of them from a user who agrees. */}
+      <AgreementField
+        label={t('requests.consent.agree')}
+        requiredText={t('requests.consent.agreementRequired')}
+        isChecked={isAgreed || isSending}
+        onChange={setIsAgreed}
+        rejectedSubmitCount={rejectedSubmitCount}
       />
     </BottomSheet>
   );

@@ -70,6 +70,7 @@ export const requests = {
       adjuster: '무료 상담을 위해 제몫 담당자가 아래 정보만 전달해요.',
     },
     agree: '위 정보를 전달하는 데 동의해요',
+    agreementRequired: '동의해야 요청을 보낼 수 있어요.',
     submit: {
       hospitalBooking: '예약 요청하기',
       repair: '수리 요청하기',

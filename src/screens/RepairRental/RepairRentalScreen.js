@@ -66,7 +66,7 @@ export function RepairRentalScreen({ route }) {
         />
       </FormCard>
       <RentalFacts isRenting={service !== 'repair'} faultPct={flow.accident?.faultPct} />
-      <VehicleFields control={control} />
+      <VehicleFields form={flow.form} />
       <FormCard>
         <ContactFields control={control} />
       </FormCard>
