@@ -40,7 +40,7 @@ export const DIAGNOSES = [
     ko: '척추 염좌 (목·허리, 경추·요추 염좌)',
     en: 'Neck or back sprain (whiplash)',
     keywords:
-      '목 허리 등 경추 요추 흉추 경추부 요추부 경추의 요추의 염좌 및 긴장 편타 삐끗 cervical lumbar strain',
+      '목 염좌 허리 염좌 등 경추 염좌 흉추 염좌 경추부 염좌 요추부 염좌 경추의 염좌 및 긴장 요추의 염좌 및 긴장 편타 삐끗 cervical lumbar strain',
   },
   {
     grade: 12,
