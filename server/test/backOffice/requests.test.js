@@ -2,6 +2,7 @@ import { addToDate, getKoreaDate } from '@jemok/domain/koreaTime.js';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { PAGE_SIZE } from '../../src/repositories/paging.js';
 import { createEstimate, createRequest } from '../support/factories.js';
+import { connectHubClient } from '../support/hubClient.js';
 import { findLinkPath, signInStaff } from '../support/staffClient.js';
 import { useServer } from '../support/useServer.js';
 
@@ -103,6 +104,15 @@ describe('answering', () => {
       scheduledAt: `${date}T01:30:00.000Z`,
       partnerNote: schedule.note,
     });
+  });
+
+  test("each change reaches the customer's hub connection", async () => {
+    const request = await createBooking();
+    const { events } = await connectHubClient(server.url, victim.token);
+    await answer(request, accept, schedule, { ...schedule, intent: 'reschedule', time: '15:00' });
+    await expect
+      .poll(() => events.map(({ status }) => status))
+      .toEqual(['accepted', 'scheduled', 'scheduled']);
   });
 
   test('a scheduled time can be moved', async () => {
