@@ -91,7 +91,7 @@ CREATE TABLE "partners" (
 	"weekly_hours" jsonb,
 	"is_active" boolean DEFAULT true NOT NULL,
 	"search_text" text GENERATED ALWAYS AS (to_search_text(name, departments)) STORED,
-	"search_bigrams" text[] GENERATED ALWAYS AS (to_bigrams(to_search_text(name, departments))) STORED,
+	"search_characters" text[] GENERATED ALWAYS AS (string_to_array(to_search_text(name, departments), null)) STORED,
 	CONSTRAINT "partners_external_id_unique" UNIQUE("external_id"),
 	CONSTRAINT "partners_coordinates_check" CHECK ((lat is null) = (lng is null))
 );
@@ -189,7 +189,7 @@ CREATE INDEX "partners_hospital_position_index" ON "partners" USING gist (point(
 CREATE INDEX "partners_other_position_index" ON "partners" USING gist (point(lng, lat)) WHERE type <> 'hospital' and is_active;--> statement-breakpoint
 CREATE INDEX "partners_district_index" ON "partners" USING btree ("type","region",name collate "C","id");--> statement-breakpoint
 CREATE INDEX "partners_province_index" ON "partners" USING btree ("type",left(region, 2),name collate "C","id");--> statement-breakpoint
-CREATE INDEX "partners_search_index" ON "partners" USING gin ("search_bigrams");--> statement-breakpoint
+CREATE INDEX "partners_search_index" ON "partners" USING gin ("search_characters");--> statement-breakpoint
 CREATE INDEX "rate_tables_published_at_index" ON "rate_tables" USING btree ("published_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "service_requests_pending_unique" ON "service_requests" USING btree ("accident_id","type") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "service_requests_user_id_index" ON "service_requests" USING btree ("user_id");--> statement-breakpoint

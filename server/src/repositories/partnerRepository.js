@@ -5,18 +5,18 @@ import { partners } from '../db/schema/partners.js';
 import { EARTH_RADIUS_METERS, getBoundingBox } from '../geometry.js';
 import { getFirstRow, omitColumns } from './queryHelpers.js';
 
-export const partnerColumns = omitColumns(partners, ['searchText', 'searchBigrams']);
+export const partnerColumns = omitColumns(partners, ['searchText', 'searchCharacters']);
 
 const position = sql`point(${partners.lng}, ${partners.lat})`;
 // Code point order, which is 가나다 order for Hangul whatever the database's locale.
 export const nameOrder = sql`${partners.name} collate "C"`;
 
-/** Every word must occur in the name or a department. The bigram test lets an index apply. */
+/** Every word must occur in the name or a department. The array test lets an index apply. */
 export function matchesSearchQuery(searchQuery) {
   const words = searchQuery.split(/\s+/).map(normalizeSearchText).filter(Boolean);
   return and(
     ...words.map(
-      (word) => sql`${partners.searchBigrams} @> to_bigrams(${word})
+      (word) => sql`${partners.searchCharacters} @> string_to_array(${word}, null)
         and strpos(${partners.searchText}, ${word}) > 0`,
     ),
   );

@@ -36,11 +36,12 @@ export const partners = pgTable(
     hours: text().notNull().default(''),
     weeklyHours: jsonb(),
     isActive: boolean().notNull().default(true),
-    // The first migration defines both functions.
+    // The first migration defines to_search_text.
     searchText: text().generatedAlwaysAs(sql`to_search_text(name, departments)`),
-    searchBigrams: text()
+    // Korean search words of one or two syllables are too short for a pg_trgm index.
+    searchCharacters: text()
       .array()
-      .generatedAlwaysAs(sql`to_bigrams(to_search_text(name, departments))`),
+      .generatedAlwaysAs(sql`string_to_array(to_search_text(name, departments), null)`),
   },
   (table) => [
     check('partners_coordinates_check', sql`(lat is null) = (lng is null)`),
@@ -58,7 +59,7 @@ export const partners = pgTable(
       sql`name collate "C"`,
       table.id,
     ),
-    index('partners_search_index').using('gin', table.searchBigrams),
+    index('partners_search_index').using('gin', table.searchCharacters),
     // The back office lists the whole directory by name.
     index('partners_name_index').on(sql`name collate "C"`, table.id),
   ],
