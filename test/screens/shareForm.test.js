@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DEFAULT_INJURY } from '../support/createAccount';
 import { openAccidentTab } from '../support/openAccident';
 import { consentAndShare, findConsentCheckbox, openSendToInsurer } from '../support/sendToInsurer';
 
@@ -23,6 +24,15 @@ describe('the preview', () => {
   test('says that income shows in the basis', async () => {
     await openSendToInsurer();
     expect(await screen.findByText(/Your income does show/)).toBeVisible();
+  });
+
+  test('gives way to the grade message when another phone clears the grade', async () => {
+    const { account, accident, setAppState } = await openSendToInsurer();
+    await findConsentCheckbox();
+    const injury = { ...DEFAULT_INJURY, grade: null };
+    await account.callApi('PUT', `/accidents/${accident.id}/injury`, injury);
+    await setAppState('active');
+    expect(await screen.findByRole('heading', { name: 'Choose an injury grade.' })).toBeVisible();
   });
 
   test('saves a current estimate when it opens', async () => {

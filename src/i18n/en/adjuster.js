@@ -5,7 +5,7 @@ export const adjuster = {
     'Talk to an independent loss adjuster. Hiring one afterwards is not free, and is up to you.',
   choose: 'Who should call you?',
   any: 'Any adjuster',
-  anyText: 'Our staff find one for you',
+  anyText: 'We find one for you',
   showMore: 'Show more adjusters',
   needsRegion: 'To pick an adjuster yourself, choose a region.',
   noneListed: 'No adjuster is listed in this area yet. You can still ask for any adjuster.',

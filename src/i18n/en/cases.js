@@ -1,5 +1,5 @@
 export const cases = {
-  criteria: 'Grade {{grade}} · {{minDays}}–{{maxDays}} hospital days',
+  dayBand: '{{minDays}}–{{maxDays}} hospital days',
   whatIf: 'What if',
   whatIfHint: 'This changes only the comparison, not your record.',
   grade: 'Injury grade',
@@ -26,6 +26,7 @@ export const cases = {
   aboveMedian: '{{amount}} above the median',
   belowMedian: '{{amount}} below the median',
   equalToMedian: 'Exactly the median',
+  userBin: 'Your estimate is here',
   binTable: 'Chart as a list',
   caseCount_one: '{{countText}} case',
   caseCount_other: '{{countText}} cases',
@@ -36,6 +37,7 @@ export const cases = {
   treatment: '{{days}} · {{visits}}',
   showClosest: 'Show the closest {{count}}',
   lastResult: 'Last result, {{date}}',
+  earlierCriteria: 'It is for your earlier details: grade {{grade}}, {{dayBand}}.',
   notEnoughTitle: 'Not enough similar cases yet',
   notEnoughText:
     'A comparison needs at least {{minCount}} cases. Try a nearby grade or other hospital days, or ask an adjuster.',

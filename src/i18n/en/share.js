@@ -1,6 +1,6 @@
 export const share = {
   title: 'Send to insurer',
-  privacyTitle: 'The handler sees only this page',
+  privacyTitle: 'Only this page is shared',
   privacyText:
     'It has no name, contact details, claim number or accident description. Your income does show, in the lost-income line.',
   preview: {
@@ -25,7 +25,7 @@ export const share = {
   consentRequired: 'Tick the box to create the link.',
   createAndShare: 'Create link and share',
   replaceAndShare: 'Replace link and share',
-  replaceTitle: 'This replaces your current link',
+  replaceTitle: 'This replaces your link',
   replaceText: 'The link from {{date}} stops working as soon as you share the new one.',
   keepLink: 'Keep the current link',
   shareText: 'Here is my settlement request and how it was calculated.\n{{url}}',

@@ -1,5 +1,5 @@
 export const cases = {
-  criteria: '상해 {{grade}}급 · 입원 {{minDays}}~{{maxDays}}일',
+  dayBand: '입원 {{minDays}}~{{maxDays}}일',
   whatIf: '조건 바꾸기',
   whatIfHint: '비교 조건만 바뀌고, 내 기록은 그대로예요.',
   grade: '상해급수',
@@ -26,6 +26,7 @@ export const cases = {
   aboveMedian: '중간값보다 {{amount}} 많아요',
   belowMedian: '중간값보다 {{amount}} 적어요',
   equalToMedian: '중간값과 같아요',
+  userBin: '내 예상 합의금이 속한 구간',
   binTable: '그래프를 표로 보기',
   caseCount_other: '{{countText}}건',
   explanation:
@@ -35,6 +36,7 @@ export const cases = {
   treatment: '입원\u00A0{{days}} · 통원\u00A0{{visits}}',
   showClosest: '{{count}}건까지 더 보기',
   lastResult: '{{date}} 기준 결과예요',
+  earlierCriteria: '수정 전 조건({{grade}}급, {{dayBand}})으로 비교했어요.',
   notEnoughTitle: '아직 비슷한 사례가 부족해요',
   notEnoughText:
     '사례가 {{minCount}}건 이상 모여야 비교할 수 있어요. 급수나 입원 일수를 바꿔 보거나 손해사정사에게 물어보세요.',

@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { areEstimatesEqual } from '../../../domain/estimateComparison';
-import { MAX_MESSAGE_LENGTH } from '../../../domain/limits';
+import { MAX_MESSAGE_LENGTH, SHARE_LIFETIME_DAYS } from '../../../domain/limits';
 import {
   calculateShareExpiry,
   getShareStatus,
@@ -12,6 +12,7 @@ import {
 } from '../../../domain/settlementRequest';
 import { Button } from '../../components/Button';
 import { Footer } from '../../components/Footer';
+import { AgreementField } from '../../components/form/AgreementField';
 import { FormCard } from '../../components/form/FormCard';
 import { TextField } from '../../components/form/TextField';
 import { ErrorNotice, Notice } from '../../components/Notice';
@@ -19,7 +20,6 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { useFormat } from '../../hooks/useFormat';
 import { useFormDraft } from '../../hooks/useFormDraft';
 import { useCreateShareMutation } from '../../hooks/useShares';
-import { ConsentField } from './ConsentField';
 import { RequestPreview } from './RequestPreview';
 import { useShareSheet } from './useShareSheet';
 
@@ -95,7 +95,10 @@ export function ShareForm({ accidentId, snapshot, previousShare, onCancel }) {
             isOptional
             multiline
           />
-          <ConsentField
+          <AgreementField
+            label={t('share.consent')}
+            description={t('share.consentDescription', { dayCount: SHARE_LIFETIME_DAYS })}
+            requiredText={t('share.consentRequired')}
             isChecked={hasConsent}
             onChange={(isChecked) => setConsentedEstimate(isChecked ? snapshot.estimate : null)}
             rejectedSubmitCount={rejectedSubmitCount}

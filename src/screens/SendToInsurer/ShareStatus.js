@@ -42,6 +42,7 @@ function EarlierLinkRow({ share }) {
   const { formatDate, formatWon } = useFormat();
   const state = getLinkState(share);
   const lines = [
+    formatWon(share.snapshot.estimate.total),
     t('share.createdOn', { date: formatDate(share.createdAt, 'dateTime') }),
     share.viewedAt && t('share.viewedOn', { date: formatDate(share.viewedAt, 'dateTime') }),
   ];
@@ -49,7 +50,7 @@ function EarlierLinkRow({ share }) {
     <ListRow
       icon={LINK_STATE_STYLES[state].icon}
       tone="neutral"
-      title={`${formatWon(share.snapshot.estimate.total)} · ${t(`share.states.${state}.title`)}`}
+      title={t(`share.states.${state}.title`)}
       subtitle={lines.filter(Boolean).join('\n')}
     />
   );

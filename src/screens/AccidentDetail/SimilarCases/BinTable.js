@@ -16,11 +16,14 @@ function BinRow({ bin: { from, to, count, hasUserTotal } }) {
   const maxTotal = Math.max(to - (to % ROUNDING_UNIT), from);
   return (
     <View accessible role="listitem" style={[styles.row, hasUserTotal && styles.userRow]}>
-      <SecondaryText variant="caption" isNumeric>
-        {formatRange(from, maxTotal)}
-      </SecondaryText>
+      <View style={styles.range}>
+        <SecondaryText variant="caption" isNumeric>
+          {formatRange(from, maxTotal)}
+        </SecondaryText>
+        {hasUserTotal && <AppText variant="captionStrong">{t('cases.userBin')}</AppText>}
+      </View>
       <AppText variant="captionStrong" isNumeric>
-        {hasUserTotal ? `${t('cases.you')} · ${formatCount(count)}` : formatCount(count)}
+        {formatCount(count)}
       </AppText>
     </View>
   );
@@ -62,5 +65,6 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     borderRadius: radii.checkbox,
   },
+  range: { flexShrink: 1 },
   userRow: { backgroundColor: tones.warning.fill },
 });

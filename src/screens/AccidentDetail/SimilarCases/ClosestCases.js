@@ -15,16 +15,18 @@ const COLLAPSED_ROW_COUNT = 5;
 function CaseRow({ sample: { grade, hospitalDays, outpatientVisits, total } }) {
   const { t } = useTranslation();
   const { formatWon } = useFormat();
-  const flexBasis = useColumnWidth(sizes.control);
+  const flexBasis = useColumnWidth(sizes.illustration);
   return (
     <View accessible role="listitem" style={styles.row}>
-      <Badge label={t('common.grade', { grade })} />
-      <SecondaryText style={[styles.treatment, { flexBasis }]}>
-        {t('cases.treatment', {
-          days: t('common.days', { count: hospitalDays }),
-          visits: t('common.visits', { count: outpatientVisits }),
-        })}
-      </SecondaryText>
+      <View style={[styles.facts, { flexBasis }]}>
+        <Badge label={t('common.grade', { grade })} />
+        <SecondaryText style={styles.treatment}>
+          {t('cases.treatment', {
+            days: t('common.days', { count: hospitalDays }),
+            visits: t('common.visits', { count: outpatientVisits }),
+          })}
+        </SecondaryText>
+      </View>
       <AppText variant="bodyStrong" isNumeric>
         {formatWon(total)}
       </AppText>
@@ -70,6 +72,14 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.md,
   },
-  treatment: { flexGrow: 1 },
+  facts: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  treatment: { flexShrink: 1 },
   expandButton: { marginTop: spacing.xs },
 });

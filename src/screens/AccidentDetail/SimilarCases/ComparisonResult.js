@@ -41,16 +41,21 @@ function ComparisonSkeleton() {
 function LastResultNotice({ query: { comparison, refetch }, criteria }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const { formatCriteria } = useCaseText();
-  // The injury may have been edited since the result was stored.
-  const storedCriteriaText = formatCriteria(comparison.criteria);
+  const { formatDayBand } = useCaseText();
   // Offline, the screen's banner already offers to reconnect.
   const isOnline = useIsOnline();
+
+  // The injury may have been edited since the result was stored.
+  const { grade, days } = comparison.criteria;
+  const hasOtherCriteria = grade !== criteria.grade || days !== criteria.days;
+  const lines = [
+    t('cases.lastResult', { date: formatDate(comparison.fetchedAt, 'dateTime') }),
+    hasOtherCriteria && t('cases.earlierCriteria', { grade, dayBand: formatDayBand(days) }),
+  ];
   return (
     <Notice
       icon={History}
-      title={t('cases.lastResult', { date: formatDate(comparison.fetchedAt, 'dateTime') })}
-      text={storedCriteriaText !== formatCriteria(criteria) && storedCriteriaText}
+      text={lines.filter(Boolean).join('\n')}
       actionLabel={isOnline ? t('common.retry') : undefined}
       onAction={refetch}
     />

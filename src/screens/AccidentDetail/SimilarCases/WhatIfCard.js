@@ -22,7 +22,7 @@ function StepperRow({ label, ...props }) {
   const flexBasis = useColumnWidth(sizes.illustration);
   return (
     <View style={styles.stepperRow}>
-      <AppText variant="secondaryStrong" style={{ flexBasis }}>
+      <AppText variant="secondaryStrong" style={[styles.stepperLabel, { flexBasis }]}>
         {label}
       </AppText>
       <View style={styles.stepper}>
@@ -77,15 +77,18 @@ function WhatIfControls({ criteria: { grade, days }, onChange }) {
 /** Names the cases being compared, and expands to try another grade or number of hospital days. */
 export function WhatIfCard({ criteria, isWhatIf, isExpanded, onToggle, onChange, onReset }) {
   const { t } = useTranslation();
-  const { formatCriteria } = useCaseText();
+  const { formatDayBand } = useCaseText();
   const Icon = isExpanded ? ChevronUp : SlidersHorizontal;
   return (
     <Card isList>
       <DividedList>
         <Touchable aria-expanded={isExpanded} onPress={onToggle} style={styles.header}>
-          <AppText variant="secondary" style={styles.criteria}>
-            {formatCriteria(criteria)}
-          </AppText>
+          <View style={styles.criteria}>
+            <AppText variant="secondaryStrong">
+              {t('common.grade', { grade: criteria.grade })}
+            </AppText>
+            <SecondaryText style={styles.dayBand}>{formatDayBand(criteria.days)}</SecondaryText>
+          </View>
           <AppText variant="secondaryStrong" color={colors.primary}>
             {t('cases.whatIf')}
           </AppText>
@@ -113,9 +116,17 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  criteria: { flex: 1 },
+  criteria: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  dayBand: { flexShrink: 1 },
   controls: { gap: spacing.sm, paddingVertical: spacing.md },
   stepperRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  stepperLabel: { flexGrow: 1 },
   stepper: { flexGrow: 1, flexBasis: MIN_STEPPER_WIDTH },
   input: {
     textAlign: 'center',

@@ -8,9 +8,8 @@ export function useCaseText() {
   const { t } = useTranslation();
   const { formatWon } = useFormat();
   return {
-    formatCriteria: ({ grade, days }) =>
-      t('cases.criteria', {
-        grade,
+    formatDayBand: (days) =>
+      t('cases.dayBand', {
         minDays: Math.max(days - SIMILAR_CASE_DAY_RADIUS, 0),
         maxDays: Math.min(days + SIMILAR_CASE_DAY_RADIUS, MAX_DAYS),
       }),
