@@ -5,13 +5,13 @@ const SCREENSHOT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY ?? 'screenshots';
 const ANIMATION_DURATION_MS = 450;
 const MAX_PAGE_HEIGHT = 6000;
 
-/** Runs in the page: the most pixels that any visible vertical scroll view is hiding. */
+/** Runs in the page: the most pixels that the page or a visible scroll view is hiding. */
 function measureHiddenHeight() {
   const hiddenHeights = [...document.querySelectorAll('div')]
     .filter((element) => ['auto', 'scroll'].includes(getComputedStyle(element).overflowY))
     .filter((element) => !element.closest('[aria-hidden="true"]'))
     .map((element) => element.scrollHeight - element.clientHeight);
-  return Math.max(0, ...hiddenHeights);
+  return Math.max(document.documentElement.scrollHeight - window.innerHeight, ...hiddenHeights, 0);
 }
 
 /** Writes `<name>.<variant>.png`. `isFullLength` enlarges the viewport until nothing scrolls. */

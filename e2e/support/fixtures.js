@@ -5,6 +5,7 @@ import { resources } from '../../src/i18n/resources';
 import { createAccount } from '../../test/support/createAccount';
 import { captureScreen } from './captureScreen';
 import { createPhone } from './createPhone';
+import { findPersonalData } from './findPersonalData';
 
 export { expect };
 
@@ -17,7 +18,9 @@ export const test = base.extend({
   server: async ({}, use) => {
     const server = await startE2eServer();
     await use(server);
+    const log = await server.readLog();
     await server.close();
+    expect(findPersonalData(log), 'personal data in the server log').toEqual([]);
   },
 
   account: async ({ server }, use) => {

@@ -3,7 +3,7 @@ import { useFormat } from '../hooks/useFormat';
 import { AppText } from './AppText';
 
 // Screen width per character at which the large size still fits on one line inside a card.
-const MIN_WIDTH_PER_CHARACTER = 29;
+const MIN_WIDTH_PER_CHARACTER = 31;
 
 /** A screen's main figure in won. It is already large, so it ignores the system text size. */
 export function Amount({ amount, ...props }) {

@@ -42,6 +42,13 @@ export function BottomSheet({ title, subtitle, icon, tone, isList, footer, onClo
         </AppText>
         {subtitle && <SecondaryText>{subtitle}</SecondaryText>}
       </View>
+      <IconButton
+        icon={X}
+        label={t('common.close')}
+        color={colors.textSecondary}
+        onPress={onClose}
+        style={styles.closeButton}
+      />
       {children}
     </>
   );
@@ -72,13 +79,6 @@ export function BottomSheet({ title, subtitle, icon, tone, isList, footer, onClo
           ) : (
             <View style={{ height: insets.bottom }} />
           )}
-          <IconButton
-            icon={X}
-            label={t('common.close')}
-            color={colors.textSecondary}
-            onPress={onClose}
-            style={styles.closeButton}
-          />
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
@@ -105,11 +105,5 @@ const styles = StyleSheet.create({
   titles: { gap: spacing.xs },
   titlesBesideClose: { paddingRight: sizes.touchTarget },
   footer: { borderTopColor: colors.divider },
-  closeButton: {
-    position: 'absolute',
-    top: spacing.lg,
-    right: spacing.md,
-    borderRadius: radii.pill,
-    backgroundColor: colors.surface,
-  },
+  closeButton: { position: 'absolute', top: spacing.lg, right: spacing.md },
 });

@@ -4,7 +4,10 @@ import { colors, radii, sizes, spacing } from '../styles/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-/** A selectable pill. `role` is 'radio' for one of several, or 'checkbox' for a filter. */
+/**
+ * A selectable pill. `role` is 'radio' for one of several, or 'checkbox' for a filter. Only a filter
+ * gains a tick, so that a wrapping row of choices keeps its layout when one is chosen.
+ */
 export function Chip({ label, isSelected, role = 'radio', style, ...props }) {
   const color = isSelected ? colors.textOnDark : colors.text;
   return (
@@ -14,7 +17,7 @@ export function Chip({ label, isSelected, role = 'radio', style, ...props }) {
       style={[styles.chip, isSelected && styles.selected, style]}
       {...props}
     >
-      {isSelected && <Check size={sizes.iconSmall} color={color} />}
+      {isSelected && role === 'checkbox' && <Check size={sizes.iconSmall} color={color} />}
       <AppText variant="secondaryStrong" color={color} style={styles.label}>
         {label}
       </AppText>

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../styles/theme';
 import { Chip, ChipRow } from '../Chip';
 import { Field } from './Field';
 import { useFormField } from './useFormField';
@@ -18,9 +20,14 @@ export function ChoiceField({ control, name, label, hint, options }) {
             label={option.label}
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}
+            style={styles.chip}
           />
         ))}
       </ChipRow>
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: { flexGrow: 1, paddingHorizontal: spacing.md },
+});

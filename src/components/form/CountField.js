@@ -54,7 +54,6 @@ export function CountField({ control, name, label, unit, max, step, hint, footer
           inputMode="numeric"
           enterKeyHint="done"
           placeholder="0"
-          selectTextOnFocus
           trailing={<SecondaryText>{unit}</SecondaryText>}
           style={styles.input}
           {...inputProps}

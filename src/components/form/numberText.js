@@ -8,9 +8,9 @@ export function parseCount(text) {
   return /^\d*$/.test(digits) ? Number(digits) : NaN;
 }
 
-/** Returns the text that a money field starts with; zero and null start empty. */
-export function formatAmountText(amount) {
-  return amount ? formatNumber(amount) : '';
+/** Returns the text that a number field starts with. Zero starts empty, ready for typing. */
+export function formatFieldNumber(value) {
+  return value ? formatNumber(value) : '';
 }
 
 export function createCountTextSchema(countSchema) {

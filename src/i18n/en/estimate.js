@@ -15,7 +15,7 @@ export const estimate = {
   saveWithNewRates: 'Save with the new rates',
   seriousTitle: 'Your claim may be well above this',
   seriousText:
-    'At grades 1–11, lasting disability, nursing or later surgery can add a lot. None of them is counted here.',
+    'At grades 1–11, disability, nursing or later surgery can add a lot. Ask an adjuster for free.',
   askAdjuster: 'Ask an adjuster for free',
   exclusionsTitle: 'Not in this estimate',
   exclusions: [

@@ -6,7 +6,7 @@ export const privacy = {
       items: [
         'The phone number or e-mail that you sign in with, and your name and callback number if you give them.',
         'Your accidents, injuries, income, estimates, insurer links and requests. Injury details are health data, stored only with your consent.',
-        'A copy on this phone, so that the app works offline. Signing out erases it.',
+        'A copy on this phone, so that the app works offline. Signing out erases it. An iPhone includes it in your own backups.',
         'Our logs hold which kind of call was made and how long it took, not who made it.',
       ],
     },

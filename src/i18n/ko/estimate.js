@@ -13,8 +13,7 @@ export const estimate = {
   ratesChangedText: '마지막으로 저장한 금액은 {{previous}}이고, 새 기준으로는 {{current}}이에요.',
   saveWithNewRates: '새 기준으로 저장',
   seriousTitle: '실제 보상은 훨씬 클 수 있어요',
-  seriousText:
-    '1~11급은 후유장해, 간병비, 향후 수술비가 클 수 있는데 이 계산에는 들어 있지 않아요.',
+  seriousText: '1~11급은 후유장해나 간병비가 더해질 수 있어요. 손해사정사와 무료로 상담해 보세요.',
   askAdjuster: '손해사정사 무료 상담',
   exclusionsTitle: '계산에 없는 항목',
   exclusions: ['병원 치료비', '간병비 (1~5급)', '후유장해, 향후 수술비', '차량 수리비와 렌트비'],

@@ -2,7 +2,7 @@ export const signIn = {
   headline: '합의하기 전에,',
   headlineAccent: '내 몫부터 확인하세요.',
   promises: {
-    records: { title: '내 기록은 나만 봐요', text: '직접 보내기 전에는 보험사가 볼 수 없어요.' },
+    records: { title: '내 기록은 나만 봐요', text: '보내기 전에는 보험사도 못 봐요.' },
     consent: { title: '보낼 정보는 내가 정해요', text: '동의한 항목만 전달해요.' },
     location: { title: '위치 정보는 선택이에요', text: '없어도 모든 기능을 쓸 수 있어요.' },
   },

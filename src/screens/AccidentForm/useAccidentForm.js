@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { accidentSchema } from '../../../domain/accident';
-import { createCountTextSchema } from '../../components/form/numberText';
+import { createCountTextSchema, formatFieldNumber } from '../../components/form/numberText';
 import { useFormDraft } from '../../hooks/useFormDraft';
 
 const schema = accidentSchema
@@ -14,7 +14,7 @@ function toFormValues(accident) {
   return {
     date: accident?.date ?? '',
     role: accident?.role ?? '',
-    faultPct: String(accident?.faultPct ?? 0),
+    faultPct: formatFieldNumber(accident?.faultPct),
     insurerName: accident?.insurerName ?? '',
     claimNo: accident?.claimNo ?? '',
     description: accident?.description ?? '',

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import FileMinus from 'lucide-react-native/icons/file-minus';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isMinorInjury } from '../../../../domain/accident';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Card } from '../../../components/Card';
@@ -10,7 +9,6 @@ import { EstimateBreakdown } from '../../../components/EstimateBreakdown';
 import { EstimateUnavailable } from '../../../components/EstimateUnavailable';
 import { Footer } from '../../../components/Footer';
 import { Footnote } from '../../../components/Footnote';
-import { Notice } from '../../../components/Notice';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { TopicCard } from '../../../components/TopicCard';
 import { useAccidentActions, useAccidentStatus } from '../../../hooks/useAccidents';
@@ -19,7 +17,7 @@ import { useRateTable } from '../../../hooks/useRateTable';
 import { MAX_BAR_FONT_SCALE } from '../../../styles/theme';
 import { DeadlinesRow } from '../DeadlinesRow';
 import { SyncNotice } from '../SyncNotice';
-import { OfferCheckRow } from './OfferCheckRow';
+import { EstimateLinks } from './EstimateLinks';
 import { RateChangeNotice } from './RateChangeNotice';
 
 export function EstimateTab({ accident, onSelectTab }) {
@@ -50,17 +48,9 @@ export function EstimateTab({ accident, onSelectTab }) {
       <ScrollBody isRefreshable>
         <SyncNotice accident={accident} />
         <RateChangeNotice accident={accident} rateTable={rateTable} />
-        {!isMinorInjury(accident.injury.grade) && (
-          <Notice
-            title={t('estimate.seriousTitle')}
-            text={t('estimate.seriousText')}
-            actionLabel={t('estimate.askAdjuster')}
-            onAction={() => navigation.navigate('Adjuster', { accidentId })}
-          />
-        )}
         <Card>
           <EstimateBreakdown estimate={estimate} rateTable={rateTable}>
-            <OfferCheckRow accident={accident} estimate={estimate} />
+            <EstimateLinks accident={accident} estimate={estimate} />
           </EstimateBreakdown>
         </Card>
         <Footnote>{t('estimate.referenceOnly', { version: rateTable.version })}</Footnote>

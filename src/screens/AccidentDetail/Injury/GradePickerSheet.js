@@ -19,6 +19,8 @@ export function GradePickerSheet({ grade, onSelect, onClose }) {
   const { language } = useFormat();
   const [query, setQuery] = useState('');
   const diagnoses = searchDiagnoses(query);
+  const isBrowsing = query.trim() === '';
+  const guide = <Footnote>{t('injury.gradeGuide')}</Footnote>;
 
   function renderDiagnosis({ item }) {
     return (
@@ -34,11 +36,9 @@ export function GradePickerSheet({ grade, onSelect, onClose }) {
   const header = (
     <View style={styles.header}>
       {diagnoses.length === 0 && <Notice tone="neutral" text={t('injury.noDiagnosis')} />}
-      {(query.trim() === '' || diagnoses.length === 0) && (
-        <GradeGrid grade={grade} onSelect={onSelect} />
-      )}
-      <Footnote>{t('injury.gradeGuide')}</Footnote>
-      {grade !== null && query === '' && (
+      {(isBrowsing || diagnoses.length === 0) && <GradeGrid grade={grade} onSelect={onSelect} />}
+      {isBrowsing && guide}
+      {grade !== null && isBrowsing && (
         <Button
           label={t('injury.clearGrade')}
           variant="text"
@@ -63,6 +63,8 @@ export function GradePickerSheet({ grade, onSelect, onClose }) {
         renderItem={renderDiagnosis}
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={header}
+        ListFooterComponent={isBrowsing ? null : guide}
+        ListFooterComponentStyle={styles.footer}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
       />
@@ -71,5 +73,6 @@ export function GradePickerSheet({ grade, onSelect, onClose }) {
 }
 
 const styles = StyleSheet.create({
+  footer: { paddingVertical: spacing.md },
   header: { gap: spacing.md, paddingBottom: spacing.xs },
 });

@@ -4,7 +4,7 @@ import { injurySchema } from '../../../../domain/accident';
 import {
   createAmountTextSchema,
   createCountTextSchema,
-  formatAmountText,
+  formatFieldNumber,
 } from '../../../components/form/numberText';
 import { useAccidentActions } from '../../../hooks/useAccidents';
 import { useFormDraft } from '../../../hooks/useFormDraft';
@@ -21,15 +21,14 @@ export const injuryFormSchema = injurySchema.extend({
 });
 
 function toFormValues(injury) {
-  const formatCount = (count) => (count ? String(count) : '');
   return {
     grade: injury?.grade ?? null,
-    hospitalDays: formatCount(injury?.hospitalDays),
-    outpatientVisits: formatCount(injury?.outpatientVisits),
-    futureVisits: formatCount(injury?.futureVisits),
-    futureCostPerVisit: formatAmountText(injury?.futureCostPerVisit),
-    daysOff: formatCount(injury?.daysOff),
-    monthlyIncome: formatAmountText(injury?.monthlyIncome),
+    hospitalDays: formatFieldNumber(injury?.hospitalDays),
+    outpatientVisits: formatFieldNumber(injury?.outpatientVisits),
+    futureVisits: formatFieldNumber(injury?.futureVisits),
+    futureCostPerVisit: formatFieldNumber(injury?.futureCostPerVisit),
+    daysOff: formatFieldNumber(injury?.daysOff),
+    monthlyIncome: formatFieldNumber(injury?.monthlyIncome),
     employment: injury?.employment ?? 'employed',
   };
 }
