@@ -24,7 +24,7 @@ const ENGLISH_NAMES = new Map([
   ['피부과', 'Dermatology'],
   ['치과', 'Dentistry'],
   ['침구과', 'Acupuncture'],
-  ['한방재활의학과', 'Korean-medicine rehabilitation'],
+  ['한방재활의학과', 'Korean rehabilitation'],
   ['한방내과', 'Korean internal medicine'],
 ]);
 

@@ -6,6 +6,13 @@ const PROVINCE_CODE_LENGTH = 2;
 
 // The two-syllable names that people use, where the official name does not start with them.
 const SHORT_PROVINCE_NAMES = { 12: '전남광주', 43: '충북', 44: '충남', 47: '경북', 48: '경남' };
+const SHORT_ENGLISH_PROVINCE_NAMES = {
+  41: 'Gyeonggi',
+  43: 'Chungbuk',
+  44: 'Chungnam',
+  47: 'Gyeongbuk',
+  48: 'Gyeongnam',
+};
 const FORMER_PROVINCE_NAMES = { 12: '전라남도 광주광역시', 51: '강원도', 52: '전라북도' };
 
 // The capital area, the other metropolitan cities, then the provinces from north to south.
@@ -40,7 +47,7 @@ export function getProvinceCode(code) {
 }
 
 export function getShortProvinceName(province, language) {
-  if (language !== 'ko') return province.nameEn;
+  if (language !== 'ko') return SHORT_ENGLISH_PROVINCE_NAMES[province.code] ?? province.nameEn;
   return SHORT_PROVINCE_NAMES[province.code] ?? province.nameKo.slice(0, 2);
 }
 
@@ -78,6 +85,7 @@ function getSearchText({ province, district }) {
     FORMER_PROVINCE_NAMES[province.code],
     `${shortName}시`,
     shortName,
+    getShortProvinceName(province, 'en'),
     district?.nameKo,
     district?.nameEn,
   ].join(' ');

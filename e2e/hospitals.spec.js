@@ -1,4 +1,5 @@
 import { findNextDate } from '../test/support/hospitalData';
+import { getTextbox, getVisibleText } from './support/appSteps';
 import { expect, MAPO_POSITION, test } from './support/hospitalSteps';
 
 const HOSPITAL_NAME = '가온정형외과의원';
@@ -45,8 +46,8 @@ test('acceptance check 9: an outpatient booking appears as pending, with its sha
   await page.getByRole('radio', { name: 'Outpatient' }).click();
   await steps.pickDate(findNextDate('wed'));
   await page.getByRole('radio', { name: '10:00–11:00' }).click();
-  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('김민지');
-  await page.getByRole('textbox', { name: 'Callback number' }).fill('010 1234 5678');
+  await getTextbox(page, 'Name').fill('김민지');
+  await getTextbox(page, 'Callback number').fill('010 1234 5678');
   await steps.pressButton('Review and send');
   await page.getByRole('checkbox', { name: 'I agree to share these details' }).click();
   await steps.pressButton('Request appointment');
@@ -54,7 +55,7 @@ test('acceptance check 9: an outpatient booking appears as pending, with its sha
 
   await steps.pressButton(new RegExp(`${HOSPITAL_NAME}.*Pending`));
   await expect(page.getByRole('heading', { name: 'What was shared' })).toBeVisible();
-  await expect(page.getByText('010-1234-5678').filter({ visible: true })).toBeVisible();
+  await expect(getVisibleText(page, '010-1234-5678')).toBeVisible();
   expect(await server.runSql('SELECT status, shared_fields FROM service_requests')).toEqual([
     {
       status: 'pending',

@@ -1,5 +1,6 @@
 import { formatDate } from '../../domain/dateText';
 import { findRegion, getRegionName, getShortProvinceName } from '../../domain/regionLookup';
+import { getButton, selectTab } from './appSteps';
 import { expect, test as base } from './fixtures';
 
 export { expect };
@@ -7,12 +8,12 @@ export { expect };
 export const MAPO_POSITION = { lat: 37.5549, lng: 126.9239 };
 
 /** The presses that lead through hospital search and booking, in the test's language. */
-function createHospitalSteps({ page, t, language }) {
-  const pressButton = (name) => page.getByRole('button', { name, exact: true }).click();
+export function createHospitalSteps({ page, t, language }) {
+  const pressButton = (name) => getButton(page, name).click();
 
   return {
     pressButton,
-    openTab: (name) => page.getByRole('tab', { name: t(`common.tabs.${name}`) }).click(),
+    openTab: (name) => selectTab(page, t(`common.tabs.${name}`)),
     getHospitalCard: (name) => page.getByRole('button', { name: new RegExp(`^${name}`) }).first(),
 
     /** Needs the region picker on screen. */

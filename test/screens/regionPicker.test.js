@@ -44,7 +44,7 @@ describe('the region picker takes over', () => {
     jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate'] });
     addCleanup(() => jest.useRealTimers());
     await pressButton(user, 'Use my location');
-    await screen.findByText('Finding your location…');
+    await screen.findByText('Locating you…');
     await waitFor(() => expect(adapters.location.getPosition).toHaveBeenCalled());
 
     await act(() => jest.advanceTimersByTimeAsync(8100));

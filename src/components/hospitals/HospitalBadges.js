@@ -7,12 +7,12 @@ import { ChipRow } from '../Chip';
 import { OpeningBadge } from './OpeningBadge';
 
 /** The opening status and the care types on offer. */
-export function HospitalBadges({ hospital, style }) {
+export function HospitalBadges({ hospital }) {
   const { t } = useTranslation();
   const careTypes = listCareTypes(hospital);
   if (!hospital.weeklyHours && careTypes.length === 0) return null;
   return (
-    <ChipRow style={[styles.row, style]}>
+    <ChipRow style={styles.row}>
       <OpeningBadge weeklyHours={hospital.weeklyHours} />
       {careTypes.map((careType) => (
         <Badge key={careType} tone="neutral" label={t(`requests.careTypes.${careType}`)} />

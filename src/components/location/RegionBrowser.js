@@ -1,5 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -14,10 +14,10 @@ import { sizes, spacing } from '../../styles/theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { OptionGrid, OptionTile } from '../OptionGrid';
-import { useFieldScroll } from '../ScrollArea';
 
 // Romanized names are about twice as wide as Hangul ones.
-const MIN_COLUMN_WIDTHS = { ko: sizes.column * 0.6, en: sizes.column };
+const MIN_PROVINCE_WIDTHS = { ko: sizes.column * 0.6, en: sizes.column * 0.8 };
+const MIN_DISTRICT_WIDTHS = { ko: sizes.column * 0.6, en: sizes.column * 0.95 };
 
 function RegionTile({ isSelected, ...props }) {
   return <OptionTile aria-selected={isSelected} isSelected={isSelected} {...props} />;
@@ -31,7 +31,7 @@ function ProvinceLevel({ selectedCode, onOpen }) {
       <AppText role="heading" variant="bodyStrong">
         {t('location.provinces')}
       </AppText>
-      <OptionGrid minColumnWidth={MIN_COLUMN_WIDTHS[language]}>
+      <OptionGrid minColumnWidth={MIN_PROVINCE_WIDTHS[language]}>
         {listProvinces().map((province) => (
           <RegionTile
             key={province.code}
@@ -68,7 +68,7 @@ function DistrictLevel({ province, selectedCode, onSelect, onBack }) {
         isSelected={province.code === selectedCode}
         onPress={() => onSelect(province.code)}
       />
-      <OptionGrid minColumnWidth={MIN_COLUMN_WIDTHS[language]}>
+      <OptionGrid minColumnWidth={MIN_DISTRICT_WIDTHS[language]}>
         {listDistricts(province, language).map((district) => (
           <RegionTile
             key={district.code}
@@ -83,18 +83,16 @@ function DistrictLevel({ province, selectedCode, onSelect, onBack }) {
 }
 
 /** Picks a province, and then all of it or one district. */
-export function RegionBrowser({ selectedCode = '', onSelect }) {
+export function RegionBrowser({ selectedCode = '', onSelect, onLevelChange }) {
   const [province, setProvince] = useState(null);
-  const fieldScroll = useFieldScroll();
-  const containerRef = useRef(null);
 
   function openProvince(nextProvince) {
     setProvince(nextProvince);
-    fieldScroll?.scrollToField(containerRef);
+    onLevelChange();
   }
 
   return (
-    <View ref={containerRef} collapsable={false} style={styles.browser}>
+    <View style={styles.browser}>
       {province ? (
         <DistrictLevel
           province={province}

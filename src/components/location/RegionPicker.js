@@ -1,12 +1,13 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatRegion, getShortProvinceName, searchRegions } from '../../../domain/regionLookup';
 import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../styles/theme';
 import { SecondaryText } from '../AppText';
 import { DividedList } from '../Divider';
 import { ListRow } from '../ListRow';
+import { useFieldScroll } from '../ScrollArea';
 import { SearchField } from '../SearchField';
 import { RegionBrowser } from './RegionBrowser';
 
@@ -52,9 +53,11 @@ function RegionResults({ query, onSelect }) {
 export function RegionPicker({ selectedCode, onSelect, children }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
+  const fieldScroll = useFieldScroll();
+  const containerRef = useRef(null);
   const query = searchText.trim();
   return (
-    <>
+    <View ref={containerRef} collapsable={false} style={styles.picker}>
       <SearchField
         label={t('location.searchRegions')}
         value={searchText}
@@ -65,13 +68,18 @@ export function RegionPicker({ selectedCode, onSelect, children }) {
       ) : (
         <>
           {children}
-          <RegionBrowser selectedCode={selectedCode} onSelect={onSelect} />
+          <RegionBrowser
+            selectedCode={selectedCode}
+            onSelect={onSelect}
+            onLevelChange={() => fieldScroll?.scrollToField(containerRef)}
+          />
         </>
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  picker: { gap: spacing.md },
   message: { paddingVertical: spacing.xxl },
 });

@@ -36,7 +36,6 @@ export function RegionPickerSheet({ searchArea, onClose }) {
 const styles = StyleSheet.create({
   body: { marginHorizontal: -spacing.xl },
   content: {
-    gap: spacing.md,
     paddingHorizontal: spacing.xl,
     paddingTop: spacing.xs,
     paddingBottom: spacing.lg,

@@ -11,8 +11,8 @@ import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 import { RegionPickerSheet } from './RegionPickerSheet';
 
-/** Names the search area in a navy header, and opens the region picker. */
-export function SearchAreaButton({ searchArea }) {
+/** Names the search area and opens the region picker: in a navy header, or `isChip` among chips. */
+export function SearchAreaButton({ searchArea, isChip }) {
   const { t } = useTranslation();
   const { language } = useFormat();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -29,24 +29,26 @@ export function SearchAreaButton({ searchArea }) {
         <Touchable
           aria-label={`${t('location.searchArea')}, ${areaName}`}
           onPress={() => setIsPickerOpen(true)}
-          style={styles.button}
+          style={[styles.button, isChip && styles.chip]}
         >
           <Icon size={sizes.icon} color={colors.accentOnDark} />
           <AppText
-            variant="bodyStrong"
+            variant={isChip ? 'secondaryStrong' : 'bodyStrong'}
             color={colors.textOnDark}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            style={styles.areaName}
+            style={!isChip && styles.areaName}
           >
             {areaName}
           </AppText>
-          <AppText
-            variant="secondary"
-            color={colors.textSecondaryOnDark}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          >
-            {t('common.change')}
-          </AppText>
+          {!isChip && (
+            <AppText
+              variant="secondary"
+              color={colors.textSecondaryOnDark}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
+              {t('common.change')}
+            </AppText>
+          )}
           <ChevronDown size={sizes.icon} color={colors.textOnDark} />
         </Touchable>
       )}
@@ -67,6 +69,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.control,
     backgroundColor: colors.surfaceOnDark,
+  },
+  chip: {
+    minHeight: sizes.touchTarget,
+    gap: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
   },
   areaName: { flex: 1 },
 });

@@ -15,7 +15,7 @@ import { RegionPicker } from './RegionPicker';
 import { RegionPickerSheet } from './RegionPickerSheet';
 import { UseLocationRow } from './UseLocationRow';
 
-// On a shorter screen, the illustration would push the two choices out of view.
+// On a shorter screen, or with larger text, the illustration would push the choices out of view.
 const MIN_HEIGHT_FOR_ILLUSTRATION = sizes.illustration * 8;
 
 function Introduction({ title, text }) {
@@ -31,12 +31,12 @@ function Introduction({ title, text }) {
 
 function FirstUseChoice({ searchArea, partnerType }) {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { enableLocation } = searchArea;
   return (
     <Card style={styles.card}>
-      {height >= MIN_HEIGHT_FOR_ILLUSTRATION && <NearbyIllustration />}
+      {height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION && <NearbyIllustration />}
       <Introduction
         title={t(`location.promptTitles.${partnerType}`)}
         text={t('location.promptText')}

@@ -5,14 +5,14 @@ export const location = {
   },
   promptText: 'Your location puts the closest ones first. Choosing a region works just as well.',
   privacyNote:
-    'Your location is rounded to about 100 m, used only for the search, and never stored.',
+    'Your location is rounded to about 100\u00A0m, used only for the search, and never stored.',
   useLocation: 'Use my location',
   useLocationHint: 'Closest first. Never stored.',
   blockedHint: 'Allow it in your phone’s settings',
   chooseRegion: 'Choose a region',
   searchArea: 'Search area',
   nearMe: 'Near me',
-  locating: 'Finding your location…',
+  locating: 'Locating you…',
   fallbackReasons: {
     denied: 'Location is off for Jemok.',
     noFix: 'We could not find your location. Your phone’s location may be switched off.',

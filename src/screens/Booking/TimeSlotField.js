@@ -17,10 +17,6 @@ const DAY_PERIODS = [
 ];
 const MIN_SLOT_WIDTH = sizes.column / 2;
 
-function formatSlotRange(timeSlot) {
-  return `${timeSlot}–${getSlotEndTime(timeSlot)}`;
-}
-
 function PeriodSlots({ period, slots, selectedSlot, onSelect }) {
   const { t } = useTranslation();
   const periodSlots = slots.filter((slot) => slot >= period.start && slot < period.end);
@@ -34,7 +30,7 @@ function PeriodSlots({ period, slots, selectedSlot, onSelect }) {
             key={slot}
             role="radio"
             label={slot}
-            aria-label={formatSlotRange(slot)}
+            aria-label={`${slot}–${getSlotEndTime(slot)}`}
             aria-checked={slot === selectedSlot}
             isSelected={slot === selectedSlot}
             onPress={() => onSelect(slot)}
@@ -60,14 +56,15 @@ export function TimeSlotField({ control, hospital: { weeklyHours, hours }, now }
     );
   }
 
-  const dateText = formatDate(date, 'weekdayDate');
   return (
     <Field
       {...fieldProps}
       label={label}
       aside={
         <AppText variant="secondaryStrong" color={colors.primary}>
-          {isChosen ? `${dateText} · ${formatSlotRange(value)}` : dateText}
+          {isChosen
+            ? formatDate(`${date}T${value}`, 'weekdayDateTime')
+            : formatDate(date, 'weekdayDate')}
         </AppText>
       }
       hint={t(weeklyHours ? 'booking.slotHint' : 'booking.slotHintWithoutHours')}

@@ -1,8 +1,8 @@
 import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { colors, sizes, spacing } from '../../styles/theme';
-import { HospitalCard } from './HospitalCard';
+import { spacing } from '../../styles/theme';
+import { MapCard } from './MapCard';
 
 const SIDE_MARGIN = spacing.xl;
 const CARD_INSET = spacing.xs;
@@ -27,12 +27,10 @@ export function HospitalCarousel({ hospitals, selectedIndex, onSelect, onOpen, o
     const isSelected = index === selectedIndex;
     return (
       <View style={[styles.page, { width: pageWidth }]}>
-        <HospitalCard
+        <MapCard
           hospital={item}
-          isCompact
-          aria-selected={isSelected}
+          isSelected={isSelected}
           onPress={() => (isSelected ? onOpen(item) : onSelect(item.id))}
-          style={[styles.card, isSelected && styles.selectedCard]}
         />
       </View>
     );
@@ -64,8 +62,6 @@ export function HospitalCarousel({ hospitals, selectedIndex, onSelect, onOpen, o
 
 const styles = StyleSheet.create({
   list: { flexGrow: 0, flexShrink: 0 },
-  content: { paddingHorizontal: SIDE_MARGIN, paddingVertical: spacing.md },
+  content: { paddingHorizontal: SIDE_MARGIN, paddingVertical: spacing.sm },
   page: { paddingHorizontal: CARD_INSET },
-  card: { flexGrow: 1, borderWidth: sizes.borderStrong },
-  selectedCard: { borderColor: colors.accent },
 });

@@ -30,13 +30,19 @@ function ResultSummary({ query, area }) {
 
 function ListHeader({ search, searchArea }) {
   const { t } = useTranslation();
-  const { query } = search;
+  const { query, searchText, isFiltered } = search;
+  const hasNoResults =
+    query.isLoadingError || (query.data?.length === 0 && !query.isPlaceholderData);
+  // With nothing to narrow, the controls give their room to the next action.
+  if (hasNoResults && !isFiltered && searchText === '')
+    return <SearchAreaNotice searchArea={searchArea} />;
+
   return (
     <View style={styles.header}>
       <SearchAreaNotice searchArea={searchArea} />
       <SearchField
         label={t('hospitals.searchLabel')}
-        value={search.searchText}
+        value={searchText}
         onChange={search.setSearchText}
       />
       <ChipRow>

@@ -3,25 +3,23 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
-import { Chip, ChipRow } from '../../components/Chip';
 import { useAdapters } from '../../hooks/useServices';
-import { sizes, spacing } from '../../styles/theme';
-import { CareTypeFilters } from './CareTypeFilters';
+import { spacing } from '../../styles/theme';
 import { HospitalCarousel } from './HospitalCarousel';
+import { MapFilterBar } from './MapFilterBar';
 
 export function hasCoordinates(hospital) {
   return hospital.lat !== null;
 }
 
 /** The results as pins above their cards. At least one result must have coordinates. */
-export function HospitalMap({ search, onOpen }) {
+export function HospitalMap({ search, searchArea, onOpen }) {
   const { t } = useTranslation();
   const { PartnerMap } = useAdapters().map;
   const [selectedId, setSelectedId] = useState(null);
   const results = search.query.data;
   const hospitals = useMemo(() => results.filter(hasCoordinates), [results]);
   const unmappedCount = results.length - hospitals.length;
-  const searchText = search.searchText.trim();
   // The first result is selected until the user selects another one that the filters keep.
   const selectedIndex = Math.max(
     hospitals.findIndex(({ id }) => id === selectedId),
@@ -30,6 +28,7 @@ export function HospitalMap({ search, onOpen }) {
 
   return (
     <>
+      <MapFilterBar search={search} searchArea={searchArea} />
       <View style={styles.fill}>
         <PartnerMap
           partners={hospitals}
@@ -38,17 +37,6 @@ export function HospitalMap({ search, onOpen }) {
           onSelect={setSelectedId}
           style={styles.fill}
         />
-        <ChipRow style={styles.filters}>
-          <CareTypeFilters search={search} />
-          {searchText !== '' && (
-            <Chip
-              role="checkbox"
-              label={searchText}
-              isSelected
-              onPress={() => search.setSearchText('')}
-            />
-          )}
-        </ChipRow>
         {unmappedCount > 0 && (
           <View style={styles.note}>
             <Badge icon={MapPinOff} label={t('hospitals.listOnly', { count: unmappedCount })} />
@@ -68,14 +56,6 @@ export function HospitalMap({ search, onOpen }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  filters: {
-    position: 'absolute',
-    top: spacing.md,
-    left: spacing.xl,
-    // Leaves the top right corner to the map's own controls.
-    right: sizes.control,
-    pointerEvents: 'box-none',
-  },
   // The bottom left corner holds the map provider's attribution.
   note: { position: 'absolute', right: spacing.md, bottom: spacing.xxxl, pointerEvents: 'none' },
 });

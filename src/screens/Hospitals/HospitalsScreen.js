@@ -46,7 +46,11 @@ export function HospitalsScreen({ navigation }) {
     }
     // The key starts each area at its first result.
     const areaKey = searchArea.area?.region;
-    if (isMapShown) return <HospitalMap key={areaKey} search={search} onOpen={openHospital} />;
+    if (isMapShown) {
+      return (
+        <HospitalMap key={areaKey} search={search} searchArea={searchArea} onOpen={openHospital} />
+      );
+    }
     return (
       <HospitalList
         key={areaKey}
@@ -72,7 +76,7 @@ export function HospitalsScreen({ navigation }) {
     <Screen
       header={
         <ScreenHeader isRoot title={t('hospitals.title')} action={viewButton}>
-          <SearchAreaButton searchArea={searchArea} />
+          {!isMapShown && <SearchAreaButton searchArea={searchArea} />}
         </ScreenHeader>
       }
     >
