@@ -66,6 +66,27 @@ test('list', async ({ page, phone, server, account, t, captureScreen }) => {
   await captureScreen('requests-cancel-failed');
 });
 
+test('answered while cancelling', async ({ page, phone, server, account, t, captureScreen }) => {
+  const request = await account.createRequest(await account.createAccident(), { type: 'repair' });
+  await openRequestsTab({ page, phone, account, t });
+  await page.getByRole('button', { name: t('requests.cancel.action') }).click();
+  await server.moveRequest(request.id, { status: 'accepted' });
+  await expect(page.getByText(t('errors.REQUEST_NOT_PENDING'))).toBeVisible();
+  await captureScreen('requests-cancel-answered');
+});
+
+test('refresh failed', async ({ page, phone, server, account, t, captureScreen }) => {
+  await account.createRequest(await account.createAccident(), { type: 'repair' });
+  await openRequestsTab({ page, phone, account, t });
+  await expect(getRequestCard({ page, t }, 'pending')).toBeVisible();
+  await page.route(`${server.url}/requests`, (route) =>
+    route.fulfill({ status: 503, json: { error: { code: 'SERVICE_UNAVAILABLE' } } }),
+  );
+  await openRequestsTab({ page, phone, t });
+  await expect(page.getByText(t('requests.list.refreshFailed'))).toBeVisible();
+  await captureScreen('requests-list-outdated');
+});
+
 test('empty', async ({ page, phone, account, t, captureScreen }) => {
   await openRequestsTab({ page, phone, account, t });
   await expect(page.getByText(t('requests.list.emptyTitle'))).toBeVisible();

@@ -112,6 +112,18 @@ test('Ask elsewhere reopens the form of a declined rental with its values', asyn
   expect(screen.getByRole('radio', { name: 'Rental' })).toBeChecked();
 });
 
+test('Ask elsewhere reopens the form of a declined consultation with its note', async () => {
+  const { user } = await renderDetail({
+    type: 'adjuster',
+    details: { note: 'The offer seems low' },
+    changes: [{ status: 'declined' }],
+  });
+
+  await user.press(screen.getByRole('button', { name: 'Ask elsewhere' }));
+
+  expect(await screen.findByDisplayValue('The offer seems low')).toBeVisible();
+});
+
 test('says so when the request has been deleted with its accident', async () => {
   const { account, accident, setAppState } = await renderDetail();
 

@@ -9,7 +9,7 @@ export function RequestProgress({ status }) {
   if (!STEP_STATUSES.includes(status)) return null;
   return (
     <ProgressSteps
-      labels={STEP_STATUSES.map((step) => t(`requests.statuses.${step}`))}
+      labels={STEP_STATUSES.map((step) => t(`requests.steps.${step}`))}
       currentIndex={status === 'completed' ? STEP_STATUSES.length : STEP_STATUSES.indexOf(status)}
     />
   );

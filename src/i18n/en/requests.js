@@ -16,6 +16,8 @@ export const requests = {
     declined: 'Declined',
     cancelled: 'Cancelled',
   },
+  // Four of these share one row, and “Completed” does not fit on a narrow phone.
+  steps: { pending: 'Pending', accepted: 'Accepted', scheduled: 'Scheduled', completed: 'Done' },
   announcements: {
     accepted: '{{title}}: your request was accepted',
     scheduled: '{{title}}: your time is confirmed',

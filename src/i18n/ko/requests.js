@@ -16,6 +16,7 @@ export const requests = {
     declined: '거절됨',
     cancelled: '취소됨',
   },
+  steps: { pending: '대기', accepted: '접수', scheduled: '일정 확정', completed: '완료' },
   announcements: {
     accepted: '{{title}} 요청이 접수됐어요',
     scheduled: '{{title}} 일정이 확정됐어요',
