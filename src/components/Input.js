@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { colors, radii, sizes, spacing, typography } from '../styles/theme';
 
 /** The outline that every field shares. */
@@ -10,6 +10,7 @@ export function getInputBoxStyle({ isFocused, hasError }) {
 /** A bordered TextInput with optional `leading` and `trailing` elements inside the border. */
 export function Input({ leading, trailing, hasError, onFocus, onBlur, style, ...props }) {
   const [isFocused, setIsFocused] = useState(false);
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={getInputBoxStyle({ isFocused, hasError })}>
       {leading}
@@ -25,7 +26,11 @@ export function Input({ leading, trailing, hasError, onFocus, onBlur, style, ...
           setIsFocused(false);
           onBlur?.();
         }}
-        style={[styles.input, props.multiline && styles.multiline, style]}
+        style={[
+          styles.input,
+          props.multiline && [styles.multiline, { minHeight: sizes.textArea * fontScale }],
+          style,
+        ]}
         {...props}
       />
       {trailing}
@@ -62,7 +67,6 @@ const styles = StyleSheet.create({
     color: colors.text,
   },
   multiline: {
-    minHeight: sizes.textArea,
     lineHeight: typography.body.lineHeight,
     textAlignVertical: 'top',
   },

@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     justifyContent: 'center',
     marginBottom: -spacing.md,
+    paddingVertical: spacing.md,
   },
   actionLabel: { textDecorationLine: 'underline' },
 });

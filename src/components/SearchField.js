@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MAX_SEARCH_QUERY_LENGTH } from '../../domain/limits';
-import { colors, sizes, spacing } from '../styles/theme';
+import { colors, MAX_BAR_FONT_SCALE, sizes, spacing } from '../styles/theme';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
 
@@ -27,6 +27,7 @@ export function SearchField({ label, value, onChange, ...props }) {
       value={value}
       onChangeText={onChange}
       maxLength={MAX_SEARCH_QUERY_LENGTH}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       enterKeyHint="search"
       autoCapitalize="none"
       autoCorrect={false}
