@@ -50,6 +50,7 @@ function deliverEvent(connection, event) {
 /** Holds this process's SignalR connections, and passes each event to its owner's. */
 export function createRequestHub() {
   const connectionsByUserId = new Map();
+  let isClosed = false;
 
   function forEachConnection(callback) {
     for (const connections of connectionsByUserId.values()) connections.forEach(callback);
@@ -73,6 +74,8 @@ export function createRequestHub() {
         connections.delete(connection);
         if (connections.size === 0) connectionsByUserId.delete(userId);
       });
+      // Its session look-up can outlast close(), and it would then delay the shutdown.
+      if (isClosed) socket.close();
     },
 
     handleEvent(event) {
@@ -84,6 +87,7 @@ export function createRequestHub() {
     disconnectAll,
 
     close() {
+      isClosed = true;
       clearInterval(pingTimer);
       disconnectAll();
     },

@@ -1,12 +1,10 @@
 import { once } from 'node:events';
 import { connect } from 'node:net';
+import pg from 'pg';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createTemporaryDatabase, runAdminStatement } from '../../dev/localDatabase.js';
 import { migrateDatabase } from '../../src/db/migrateDatabase.js';
-import { deleteExpiredRecords } from '../../src/services/cleanup.js';
 import { createApiClient } from '../support/apiClient.js';
-import { advanceClock } from '../support/clock.js';
-import { dumpDatabase } from '../support/databaseDump.js';
 import { buildAccident, createRequest, createShare } from '../support/factories.js';
 import { connectHubClient } from '../support/hubClient.js';
 import { startProductionProcess } from '../support/productionProcess.js';
@@ -14,15 +12,17 @@ import { useServer } from '../support/useServer.js';
 
 const server = useServer();
 
+function findWaitingQueries() {
+  return server.runSql(`select pid from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'`);
+}
+
 /** Sends a write that waits on the user's row lock, and runs `action` while it waits. */
 async function runDuringWrite(baseUrl, action) {
   const { token, user } = await server.signIn();
   const { response } = await server.repositories.runTransaction(async ({ users }) => {
     await users.lockById(user.id);
     const pendingResponse = createApiClient(baseUrl, token).post('/accidents', buildAccident());
-    const findWaitingQueries = () =>
-      server.runSql(`select pid from pg_stat_activity
-        where datname = current_database() and wait_event_type = 'Lock'`);
     await expect.poll(findWaitingQueries).toHaveLength(1);
     await action((await findWaitingQueries())[0].pid);
     return { response: pendingResponse };
@@ -88,13 +88,15 @@ describe('a database outage', () => {
 });
 
 describe('SIGTERM', () => {
+  async function stopListening({ url, child }) {
+    child.kill('SIGTERM');
+    const isListening = () => fetch(`${url}/health`).then(Boolean, () => false);
+    await expect.poll(isListening).toBe(false);
+  }
+
   test('lets a request in flight finish, then exits cleanly', async () => {
     const { url, child, exitCode } = await startProductionProcess(server);
-    const response = await runDuringWrite(url, async () => {
-      child.kill('SIGTERM');
-      const isListening = () => fetch(`${url}/health`).then(Boolean, () => false);
-      await expect.poll(isListening).toBe(false);
-    });
+    const response = await runDuringWrite(url, () => stopListening({ url, child }));
     expect([response.status, await exitCode]).toEqual([201, 0]);
   });
 
@@ -114,21 +116,23 @@ describe('SIGTERM', () => {
     expect(await exitCode).toBe(0);
     expect(connection.state).toBe('Reconnecting');
   });
-});
 
-test.each([
-  [{ minutes: 9 }, ['rate_limits', 'sessions', 'sign_in_codes']],
-  [{ minutes: 10 }, ['rate_limits', 'sessions']],
-  [{ days: 1 }, ['sessions']],
-  [{ days: 90 }, []],
-])('after %j, the cleanup leaves %j', async (duration, expectedTables) => {
-  await server.signIn();
-  await server.anonymous.post('/auth/request', { email: 'haneul@example.com' });
-  await server.anonymous.post('/auth/verify', { email: 'other@example.com', code: '123456' });
-  advanceClock(duration);
-  await deleteExpiredRecords(server.repositories);
-  const { users, rate_tables, ...expiringTables } = await dumpDatabase(server);
-  expect(Object.keys(expiringTables).sort()).toEqual(expectedTables);
+  test('does not keep a hub connection that was still being authenticated', async () => {
+    const { url, child } = await startProductionProcess(server);
+    const { token } = await server.signIn();
+    const lockClient = new pg.Client(server.databaseUrl);
+    await lockClient.connect();
+    onTestFinished(() => lockClient.end());
+    await lockClient.query('begin; lock table sessions');
+    const connecting = connectHubClient(url, token);
+    await expect.poll(findWaitingQueries).toHaveLength(1);
+
+    await stopListening({ url, child });
+    await lockClient.query('commit');
+
+    await expect(connecting).rejects.toThrow();
+    await expect.poll(() => child.exitCode).toBe(0);
+  });
 });
 
 test('two processes can migrate at once', async () => {

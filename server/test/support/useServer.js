@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { afterAll, afterEach, beforeAll, beforeEach, inject, vi } from 'vitest';
 import { createTemporaryDatabase } from '../../dev/localDatabase.js';
 import { startDevServer } from '../../dev/startDevServer.js';
-import { createApiClient } from './apiClient.js';
 import { createCapturedLogger } from './capturedLogger.js';
+import { createServerHandle } from './createServerHandle.js';
 
 async function emptyDatabase({ runSql, repositories }, initialRateTable) {
   const tables = await runSql("select tablename from pg_tables where schemaname = 'public'");
@@ -33,17 +32,9 @@ export function useServer({ configuration, ...options } = {}) {
     });
     initialRateTable = await server.repositories.rateTables.findCurrent();
 
-    Object.assign(testServer, server.controls, {
-      url: server.url,
+    Object.assign(testServer, createServerHandle(server), {
       databaseName: database.name,
       databaseUrl: database.url,
-      repositories: server.repositories,
-      runSql: server.runSql,
-      anonymous: createApiClient(server.url),
-      async signIn(contact = { email: `${randomUUID()}@example.com` }) {
-        const session = await server.controls.createSession(contact);
-        return { ...session, ...createApiClient(server.url, session.token) };
-      },
     });
   });
 
