@@ -125,6 +125,12 @@ describe('a file is refused whole', () => {
     expect(problem).toEqual({ code: 'TOO_MANY_ROWS' });
   });
 
+  test('when a workbook is above the row limit, before its header is looked for', async () => {
+    const workbook = await createWorkbook(Array(MAX_ROW_COUNT + 100).fill([1]));
+    const problem = await getFileProblem(workbook, { fileName: 'partners.xlsx' });
+    expect(problem).toEqual({ code: 'TOO_MANY_ROWS' });
+  });
+
   test('when a workbook is damaged', async () => {
     const problem = await getFileProblem(CLEAN_CSV, { fileName: 'partners.xlsx' });
     expect(problem).toEqual({ code: 'UNREADABLE_FILE' });

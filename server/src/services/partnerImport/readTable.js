@@ -2,12 +2,14 @@ import { isAscii, isUtf8 } from 'node:buffer';
 import { TextDecoder } from '@exodus/bytes/encoding.js';
 import Papa from 'papaparse';
 import readExcelFile from 'read-excel-file/node';
+import { countWorkbookRows } from './countWorkbookRows.js';
 import { detectFormat } from './fileFormats.js';
 import { ENCODINGS, ImportFileError, MAX_ROW_COUNT } from './fileRules.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 /** The header must be among the first non-empty rows; whatever precedes it is a title. */
 const MAX_TITLE_ROW_COUNT = 30;
+const MAX_SHEET_ROW_COUNT = MAX_TITLE_ROW_COUNT + 1 + MAX_ROW_COUNT;
 const HEADER_SEARCH_LENGTH = 64 * 1024;
 // The Encoding Standard's label for CP949. Node's own decoder lacks its extended syllables.
 const DECODER_LABELS = { 'utf-8': 'utf-8', cp949: 'windows-949' };
@@ -63,16 +65,22 @@ function readCsvRows(bytes, encoding) {
       if (errors.length > 0) throw new ImportFileError({ code: 'BROKEN_QUOTES', rowNumber });
       const row = createRow(data, rowNumber);
       if (row) rows.push(row);
-      if (rows.length > MAX_TITLE_ROW_COUNT + 1 + MAX_ROW_COUNT) parser.abort();
+      if (rows.length > MAX_SHEET_ROW_COUNT) parser.abort();
     },
   });
   return rows;
 }
 
+function refuseUnreadableFile() {
+  throw new ImportFileError({ code: 'UNREADABLE_FILE' });
+}
+
 async function readWorkbookRows(bytes) {
-  const sheets = await readExcelFile(bytes).catch(() => {
-    throw new ImportFileError({ code: 'UNREADABLE_FILE' });
-  });
+  // readExcelFile has no row limit: it would parse the whole workbook, or exhaust the heap.
+  const rowCount = await countWorkbookRows(bytes, MAX_SHEET_ROW_COUNT).catch(refuseUnreadableFile);
+  if (rowCount > MAX_SHEET_ROW_COUNT) throw new ImportFileError({ code: 'TOO_MANY_ROWS' });
+
+  const sheets = await readExcelFile(bytes).catch(refuseUnreadableFile);
   const tables = sheets
     .map(({ data }) => createRows(data))
     .filter((rows) => findHeaderIndex(rows) !== -1);
