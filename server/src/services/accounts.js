@@ -3,7 +3,7 @@ import { AppError } from '../errors.js';
 import { notifyOfDeletion } from './serviceRequests.js';
 import { startSession } from './sessions.js';
 import { getIdentifier } from './signInCodeService.js';
-import { runUserTransaction } from './userTransaction.js';
+import { requireUser, runUserTransaction } from './userTransaction.js';
 
 function createAccount(transaction, contact, healthDataConsent) {
   if (!healthDataConsent) {
@@ -38,9 +38,13 @@ export function updateProfile(repositories, userId, changes) {
 }
 
 export async function deleteAccount({ repositories, signInCodeService, notifyPartner }, userId) {
-  const requests = await runUserTransaction(repositories, userId, async (transaction, user) => {
+  const requests = await repositories.runTransaction(async (transaction) => {
+    // A sign-in locks the code and then the user. The reverse order here would deadlock with it.
+    const { authId } = requireUser(await transaction.users.findById(userId));
+    await signInCodeService.discardCode(transaction, authId);
+    requireUser(await transaction.users.lockById(userId));
+
     const deletedRequests = await transaction.serviceRequests.listByUser(userId);
-    await signInCodeService.discardCode(transaction, user.authId);
     await transaction.users.delete(userId);
     await transaction.events.publish({ type: 'accountDeleted', userId });
     return deletedRequests;

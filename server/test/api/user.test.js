@@ -1,10 +1,19 @@
 import { describe, expect, test } from 'vitest';
+import { createDevConfiguration } from '../../dev/devConfiguration.js';
+import { signIn } from '../../src/services/accounts.js';
+import { createSignInCodeService } from '../../src/services/signInCodeService.js';
 import { dumpDatabase } from '../support/databaseDump.js';
 import { buildAccident, createAccident, createRequest, createShare } from '../support/factories.js';
 import { useServer } from '../support/useServer.js';
 
 const server = useServer();
 const email = 'haneul@example.com';
+
+function listBlockedQueries() {
+  return server.runSql(
+    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+  );
+}
 
 describe('PATCH /me', () => {
   test('changes only the given fields', async () => {
@@ -83,6 +92,26 @@ describe('DELETE /me', () => {
     const responses = await Promise.all([upload(), client.delete('/me'), upload(), upload()]);
     expect(responses.filter(({ status }) => status >= 500)).toEqual([]);
     expect(Object.keys(await dumpDatabase(server))).toEqual(['rate_tables']);
+  });
+
+  test('waits for a concurrent sign-in instead of deadlocking with it', async () => {
+    const client = await server.signIn({ email });
+    await server.anonymous.post('/auth/request', { email });
+    const credentials = { contact: { email }, code: await server.getLatestCode(email) };
+    const { redeemCode } = createSignInCodeService({
+      repositories: server.repositories,
+      configuration: createDevConfiguration(),
+      audience: 'app',
+    });
+
+    let deletion;
+    await redeemCode(credentials, async (transaction) => {
+      deletion = client.delete('/me');
+      await expect.poll(listBlockedQueries).toHaveLength(1);
+      await signIn(transaction, credentials);
+    });
+
+    expect((await deletion).status).toBe(204);
   });
 
   test("keeps other users' records", async () => {
