@@ -45,7 +45,7 @@ async function preventCaching(context, next) {
 
 /** Returns the staff pages, to be mounted at BASE_PATH. */
 export function createBackOffice({ repositories, configuration, senders, logger, notifyPartner }) {
-  const staffSignIn = createStaffSignIn({ repositories, senders, configuration });
+  const staffSignIn = createStaffSignIn({ repositories, senders, configuration, logger });
   const backOffice = new Hono();
 
   backOffice.use(secureHeaders(SECURE_HEADER_OPTIONS));

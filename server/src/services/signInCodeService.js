@@ -46,33 +46,41 @@ export function createSignInCodeService({ repositories, senders, configuration, 
     }
   }
 
-  /** With `isDeliverable` false, counts the attempt like any other and sends nothing. */
-  async function sendCode({ contact, ipAddress, language, isDeliverable = true }) {
-    if (contact.phone && !senders.sendSms) {
-      throw new AppError('SMS_UNAVAILABLE', 'No SMS gateway is configured');
-    }
-    const identifier = getIdentifier(contact);
-    const identifierCounter = { limiter: limiters.identifierSends, key: hash(identifier) };
-    await countAttempt([
-      identifierCounter,
-      { limiter: limiters.addressSends, key: hash(ipAddress) },
+  /** Throws RATE_LIMITED past a limit. Returns the counters that a failed send may release. */
+  async function countSend({ contact, ipAddress }) {
+    const deliveryCounters = [
+      { limiter: limiters.identifierSends, key: hash(getIdentifier(contact)) },
       ...(contact.phone ? [{ limiter: limiters.smsSends, key: 'all' }] : []),
-    ]);
-    if (!isDeliverable) return;
+    ];
+    const addressCounter = { limiter: limiters.addressSends, key: hash(ipAddress) };
+    await countAttempt([...deliveryCounters, addressCounter]);
+    return deliveryCounters;
+  }
 
+  /** Saves the code only after delivery, so that a failure leaves the earlier code valid. */
+  async function issueCode({ contact, language }) {
+    const identifier = getIdentifier(contact);
     const code = generateCode();
-    try {
-      await deliverCode(contact, { code, language, audience });
-    } catch (error) {
-      // A sender's outage must not lock the user out, or invalidate their earlier code.
-      await releaseAttempt([identifierCounter]);
-      throw error;
-    }
+    await deliverCode(contact, { code, language, audience });
     await repositories.signInCodes.save({
       identifierHash: hash(identifier),
       codeHash: hash(identifier, code),
       expiresAt: new Date(Date.now() + CODE_LIFETIME_MS),
     });
+  }
+
+  async function sendCode({ contact, ipAddress, language }) {
+    if (contact.phone && !senders.sendSms) {
+      throw new AppError('SMS_UNAVAILABLE', 'No SMS gateway is configured');
+    }
+    const deliveryCounters = await countSend({ contact, ipAddress });
+    try {
+      await issueCode({ contact, language });
+    } catch (error) {
+      // An outage must neither lock the user out nor use up everyone's SMS cap.
+      await releaseAttempt(deliveryCounters);
+      throw error;
+    }
   }
 
   /**
@@ -104,5 +112,5 @@ export function createSignInCodeService({ repositories, senders, configuration, 
     return transaction.signInCodes.delete(hash(identifier));
   }
 
-  return { sendCode, redeemCode, discardCode };
+  return { countSend, issueCode, sendCode, redeemCode, discardCode };
 }

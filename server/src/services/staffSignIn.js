@@ -3,6 +3,7 @@ import { signInCodeSchema } from '@jemok/domain/user.js';
 import { DateTime } from 'luxon';
 import { z } from 'zod';
 import { AppError } from '../errors.js';
+import { describeError } from '../logger.js';
 import { createToken, hashToken } from '../tokens.js';
 import { parseFields } from './parseFields.js';
 import { createSignInCodeService } from './signInCodeService.js';
@@ -20,7 +21,6 @@ const SIGN_IN_SCHEMAS = {
 
 function describeRefusal(error) {
   if (error.code === 'INVALID_CODE') return { problems: [{ field: 'code', code: error.code }] };
-  if (error.code === 'MAIL_UNAVAILABLE') return { problems: [{ code: error.code }] };
   if (error.code !== 'RATE_LIMITED') throw error;
   return { problems: [{ code: error.code, minutes: Math.ceil(error.retryAfterSeconds / 60) }] };
 }
@@ -42,7 +42,7 @@ async function signInMember(transaction, email) {
   return { session: await createStaffSession(transaction, member), problems: [] };
 }
 
-export function createStaffSignIn({ repositories, senders, configuration }) {
+export function createStaffSignIn({ repositories, senders, configuration, logger }) {
   const codes = createSignInCodeService({
     repositories,
     senders,
@@ -50,15 +50,26 @@ export function createStaffSignIn({ repositories, senders, configuration }) {
     audience: 'staff',
   });
 
+  async function sendCodeToMember({ contact, ipAddress, language }) {
+    await codes.countSend({ contact, ipAddress });
+    if (!(await repositories.staff.findByEmail(contact.email))) return;
+    await codes.issueCode({ contact, language }).catch((error) => {
+      logger.error('Staff sign-in code was not sent', { error: describeError(error) });
+    });
+  }
+
   return {
-    /** Gives the same result for an address without an account, but sends it nothing. */
+    /**
+     * Gives the same result for an address without an account, but sends it nothing. A failed send
+     * is only logged, and still counts towards the limit: any difference would reveal the account.
+     */
     async sendCode({ email, ipAddress, language }) {
       const { values: contact, problems } = parseFields(SIGN_IN_SCHEMAS, { email });
       if (problems.length > 0) return { problems };
-      const isDeliverable = Boolean(await repositories.staff.findByEmail(contact.email));
-      return codes
-        .sendCode({ contact, ipAddress, language, isDeliverable })
-        .then(() => ({ problems: [] }), describeRefusal);
+      return sendCodeToMember({ contact, ipAddress, language }).then(
+        () => ({ problems: [] }),
+        describeRefusal,
+      );
     },
 
     /** @returns `{ session, problems }`; `session` is absent when there are problems. */
