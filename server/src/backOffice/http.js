@@ -1,6 +1,7 @@
 import { HTTPException } from 'hono/http-exception';
 import { z } from 'zod';
 import { requireFound } from '../errors.js';
+import { idSchema } from '../schemas/common.js';
 import { BASE_PATH, createPath } from './paths.js';
 import { TEXTS } from './texts/index.js';
 
@@ -58,7 +59,7 @@ export function readQuery(context, schemas) {
   );
 }
 
-export const idSchema = z.uuid();
+export { idSchema };
 export const numericCursorSchema = z
   .string()
   .regex(/^\d{1,9}$/)
