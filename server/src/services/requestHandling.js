@@ -7,10 +7,10 @@ import {
 } from '@jemok/domain/fieldSchemas.js';
 import { addToDate, getKoreaDate, toKoreaDateTime } from '@jemok/domain/koreaTime.js';
 import { MAX_NOTE_LENGTH } from '@jemok/domain/limits.js';
-import { PARTNER_TYPE_BY_REQUEST_TYPE } from '@jemok/domain/sharedFields.js';
 import { AppError, requireFound } from '../errors.js';
 import { parseFields } from './parseFields.js';
 import { changeRequestStatus, updateRequest } from './requestStatus.js';
+import { canServeRequestType } from './serviceRequests.js';
 import { isOperator } from './staffAccounts.js';
 
 const REQUEST_CHANGED = { problems: [{ code: 'REQUEST_CHANGED' }] };
@@ -79,8 +79,12 @@ export async function answerRequest(repositories, staff, requestId, texts) {
     }
     const { values, problems } = parseFields(schemas, texts);
     if (problems.length > 0) return { problems };
+    const change = createChange(values);
+    if (change.scheduledAt && change.scheduledAt < new Date()) {
+      return { problems: [{ field: 'time', code: 'TIME_IN_PAST' }] };
+    }
 
-    await changeRequestStatus(transaction, requestId, createChange(values));
+    await changeRequestStatus(transaction, requestId, change);
     await transaction.auditEvents.insert(staff, { action, requestId });
     return { problems: [] };
   });
@@ -93,7 +97,7 @@ export async function assignRequest({ repositories, notifyPartner }, operator, a
     const request = requireFound(await transaction.serviceRequests.lockById(requestId), 'Request');
     if (!needsPartner(request)) return REQUEST_CHANGED;
     const partner = await transaction.partners.findById(partnerId);
-    if (!partner?.isActive || partner.type !== PARTNER_TYPE_BY_REQUEST_TYPE[request.type]) {
+    if (!canServeRequestType(partner, request.type)) {
       return { problems: [{ code: 'PARTNER_UNAVAILABLE' }] };
     }
 

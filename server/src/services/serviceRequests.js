@@ -22,10 +22,14 @@ function assertHospitalCanBook(hospital, { careType, preferredDate, timeSlot }) 
   }
 }
 
+/** True when `partner` exists, is active, and is of the type that handles `requestType`. */
+export function canServeRequestType(partner, requestType) {
+  return Boolean(partner?.isActive) && partner.type === PARTNER_TYPE_BY_REQUEST_TYPE[requestType];
+}
+
 function assertPartnerCanServe(partner, { type, details }) {
-  const partnerType = PARTNER_TYPE_BY_REQUEST_TYPE[type];
-  if (!partner?.isActive || partner.type !== partnerType) {
-    throw new AppError('PARTNER_UNAVAILABLE', `partnerId is not an active ${partnerType} partner`);
+  if (!canServeRequestType(partner, type)) {
+    throw new AppError('PARTNER_UNAVAILABLE', `partnerId is not an active partner for ${type}`);
   }
   if (type === 'hospitalBooking') assertHospitalCanBook(partner, details);
 }

@@ -1,5 +1,5 @@
 import { addToDate, getKoreaDate } from '@jemok/domain/koreaTime.js';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { PAGE_SIZE } from '../../src/repositories/paging.js';
 import { createEstimate, createRequest } from '../support/factories.js';
 import { connectHubClient } from '../support/hubClient.js';
@@ -89,6 +89,11 @@ describe("a request's page", () => {
     expect((await answer(request, accept)).status).toBe(404);
   });
 
+  test('opens for an id that has no UUID version digit', async () => {
+    const request = await createBooking({ id: '12345678-1234-0234-0234-123456789abc' });
+    expect((await operator.get(`/requests/${request.id}`)).status).toBe(200);
+  });
+
   test('still names a deactivated partner', async () => {
     const request = await createBooking();
     await operator.post(`/partners/${hospital.id}`, { intent: 'deactivate' });
@@ -144,6 +149,19 @@ describe('answering', () => {
     const page = await answer(await createBooking(), accept, { ...schedule, date: '2020-01-01' });
     expect(page.text).toContain('Choose today or a later date');
     expect(page.text).toContain(schedule.note);
+  });
+
+  test.each([
+    ['11:59', 'accepted'],
+    ['12:01', 'scheduled'],
+  ])("at noon, confirming today's %s leaves the request %s", async (time, expectedStatus) => {
+    const today = getKoreaDate();
+    const request = await createBooking();
+    vi.setSystemTime(`${today}T12:00+09:00`);
+    const noonOperator = await signInStaff(server, { email: 'noon@example.com' });
+    await noonOperator.post(`/requests/${request.id}`, accept);
+    await noonOperator.post(`/requests/${request.id}`, { ...schedule, date: today, time });
+    expect((await getAppRequest()).status).toBe(expectedStatus);
   });
 
   test.each([schedule, { intent: 'complete' }])(
