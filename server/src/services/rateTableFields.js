@@ -3,7 +3,9 @@ import { MAX_GRADE, MAX_MONTHLY_INCOME, MAX_NOTE_LENGTH } from '@jemok/domain/li
 import { formatNumber, parseWon } from '@jemok/domain/money.js';
 import { parseFields } from './parseFields.js';
 
-const MAX_VERSION_LENGTH = 30;
+export const MAX_VERSION_LENGTH = 30;
+/** A missing or extra digit changes a value about tenfold, and a usual revision far less. */
+const LARGE_CHANGE_FACTOR = 3;
 const MAX_NUMBER_LENGTH = 30;
 const VERSION_PATTERN = /^[a-z0-9][a-z0-9._-]*$/i;
 const RATE_PATTERN = /^[01]?(?:\.\d{1,4})?$/;
@@ -54,7 +56,7 @@ const RATE_TABLE_SCHEMAS = {
   ...Object.fromEntries(CONSOLATION_FIELDS.map((field) => [field, consolationSchema])),
 };
 
-export const RATE_TABLE_FIELDS = Object.keys(RATE_TABLE_SCHEMAS);
+export const RATE_TABLE_FIELDS = [...Object.keys(RATE_TABLE_SCHEMAS), 'isLargeChangeConfirmed'];
 
 function listRisingAmounts(consolationByGrade) {
   return CONSOLATION_FIELDS.flatMap((field, index) =>
@@ -82,6 +84,16 @@ export function getRateFieldValue(rateTable, field) {
   return (
     rateTable.consolationByGrade[CONSOLATION_FIELDS.indexOf(field)] ?? Number(rateTable[field])
   );
+}
+
+/** Returns a problem for each value that is LARGE_CHANGE_FACTOR times above or below the current. */
+export function listLargeChanges(currentTable, rateTable) {
+  return RATE_FIELDS.flatMap((field) => {
+    const currentValue = getRateFieldValue(currentTable, field);
+    const ratio = getRateFieldValue(rateTable, field) / currentValue;
+    const isLarge = ratio >= LARGE_CHANGE_FACTOR || ratio <= 1 / LARGE_CHANGE_FACTOR;
+    return isLarge ? [{ field, code: 'LARGE_CHANGE', currentValue }] : [];
+  });
 }
 
 /** Returns the text of each of RATE_FIELDS, as parseRateTable reads it. */

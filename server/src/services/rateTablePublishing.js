@@ -1,10 +1,14 @@
-import { parseRateTable } from './rateTableFields.js';
+import { listLargeChanges, parseRateTable } from './rateTableFields.js';
 
 const VERSION_TAKEN = { field: 'version', code: 'VERSION_TAKEN' };
 
 /** Parses the form's texts, and reports every reason why they cannot be published. */
 export async function checkRateTable(repositories, texts) {
   const { rateTable, problems } = parseRateTable(texts);
+  if (!texts.isLargeChangeConfirmed) {
+    // First, because a wrong digit also makes a neighbouring grade's amount look wrong.
+    problems.unshift(...listLargeChanges(await repositories.rateTables.findCurrent(), rateTable));
+  }
   const { version } = rateTable;
   const isVersionTaken = version && (await repositories.rateTables.findByVersion(version));
   return { rateTable, problems: isVersionTaken ? [...problems, VERSION_TAKEN] : problems };

@@ -43,6 +43,11 @@ test('an earlier version stays in the history with its own amounts', async () =>
   expect((await operator.get('/rate-tables?version=2026-01')).text).toContain('₩3,284,525');
 });
 
+test('a large change is published once it is confirmed', async () => {
+  await submitRates('publish', { perVisitAllowance: '80,000', isLargeChangeConfirmed: 'Y' });
+  expect((await server.repositories.rateTables.findCurrent()).perVisitAllowance).toBe(80_000);
+});
+
 test('publishing is audited', async () => {
   await submitRates('publish');
   expect((await operator.get('/activity')).text).toContain('Rate table published · 2027-01');
@@ -53,6 +58,10 @@ test.each([
   ['lostIncomeRate', '0', 'above 0'],
   ['consolation13', '160,000', 'Can’t be more than grade 12'],
   ['minMonthlyIncome', '335', 'Enter 100,000 to 50,000,000 won'],
+  ['minMonthlyIncome', '335,580', 'Far from the current 3,284,525'],
+  ['minMonthlyIncome', '33,558,000', 'Far from the current 3,284,525'],
+  ['lostIncomeRate', '0.085', 'Far from the current 0.85'],
+  ['consolation14', '15,000', 'Far from the current 150,000'],
   ['dailyAllowance', '12090.5', 'Enter whole won'],
   ['perVisitAllowance', '-8000', 'Enter whole won'],
   ['version', '2026-01', 'already published'],
