@@ -5,7 +5,7 @@ const TEXTS = {
     subjects: { app: '[제몫] 로그인 인증번호', staff: '[제몫] 백오피스 로그인 인증번호' },
     formatSms: (code) => `[제몫] 인증번호 ${code}\n${MINUTES}분 안에 입력해 주세요.`,
     formatMail: (code) =>
-      `인증번호는 ${code}입니다.\n\n${MINUTES}분 안에 입력해 주세요. 다른 사람에게 알려 주지 마세요.\n` +
+      `인증번호: ${code}\n\n${MINUTES}분 안에 입력해 주세요. 다른 사람에게 알려 주지 마세요.\n` +
       '직접 요청하지 않았다면 이 메일은 무시해도 돼요.',
   },
   en: {
