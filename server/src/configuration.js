@@ -32,6 +32,8 @@ const serverSchema = databaseSchema
   })
   .refine((variables) => !variables.SMS_GATEWAY_URL || variables.SMS_GATEWAY_TOKEN, {
     path: ['SMS_GATEWAY_TOKEN'],
+    // By default zod skips a refinement while another variable is missing.
+    when: () => true,
   });
 
 function parseEnvironment(schema, environment) {

@@ -20,6 +20,11 @@ test.each([
   expect(() => readConfiguration({ ...VALID_ENVIRONMENT, ...variables })).toThrow(message);
 });
 
+test('names a missing SMS_GATEWAY_TOKEN while other variables are missing too', () => {
+  const environment = { SMS_GATEWAY_URL: 'https://sms.example.com' };
+  expect(() => readConfiguration(environment)).toThrow('SMS_GATEWAY_TOKEN is missing');
+});
+
 test('trusts no proxy by default', () => {
   expect(readConfiguration(VALID_ENVIRONMENT).trustedProxyCount).toBe(0);
 });
