@@ -1,6 +1,5 @@
 import { OpenAPIHono } from '@hono/zod-openapi';
 import { AppError } from './errors.js';
-import { describeError } from './logger.js';
 import { createErrorHandler, rejectInvalidInput } from './middleware/errorResponses.js';
 import { addAccidentRoutes } from './routes/accidentRoutes.js';
 import { addAuthRoutes } from './routes/authRoutes.js';
@@ -32,7 +31,7 @@ const JSON_ROUTE_GROUPS = [
 
 /**
  * Creates the app's API, the public page and the hub endpoint.
- * `notifyPartner({ event, partnerId })` runs after commit, and can neither delay nor fail a request.
+ * `notifyPartner({ event, partnerId })` runs after commit and is not awaited, so it must not reject.
  */
 export function createApi({ repositories, configuration, senders, logger, hub, notifyPartner }) {
   const dependencies = {
@@ -46,13 +45,7 @@ export function createApi({ repositories, configuration, senders, logger, hub, n
       configuration,
       audience: 'app',
     }),
-    async notifyPartner(notification) {
-      try {
-        await notifyPartner(notification);
-      } catch (error) {
-        logger.error('Partner notification failed', { error: describeError(error) });
-      }
-    },
+    notifyPartner,
   };
 
   const api = new OpenAPIHono({ defaultHook: rejectInvalidInput });

@@ -3,9 +3,8 @@ import { createRequiredTextSchema } from '@jemok/domain/fieldSchemas.js';
 import { idParamsSchema } from '../schemas/common.js';
 import { estimateResponseSchema } from '../schemas/estimate.js';
 import { saveEstimate } from '../services/estimates.js';
+import { MAX_VERSION_LENGTH } from '../services/rateTableFields.js';
 import { getAccidentKey } from './requestContext.js';
-
-const MAX_VERSION_LENGTH = 100;
 
 export function addEstimateRoutes(addRoute, { repositories }) {
   addRoute(

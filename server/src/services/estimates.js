@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { areEstimateInputsEqual, calculateEstimate } from '@jemok/domain/estimate.js';
+import { calculateEstimate } from '@jemok/domain/estimate.js';
+import { areEstimatesEqual } from '@jemok/domain/estimateComparison.js';
 import { toKoreaDateTime } from '@jemok/domain/koreaTime.js';
 import { MAX_SAMPLES_PER_ACCOUNT } from '@jemok/domain/limits.js';
 import { AppError } from '../errors.js';
@@ -33,10 +34,9 @@ export function saveEstimate(repositories, accidentKey, rateTableVersion) {
     const inputs = { injury, faultPct: accident.faultPct };
     const rateTable = await getRateTable(transaction.rateTables, rateTableVersion);
     const { latestEstimate } = accident;
-    const isUnchanged =
-      latestEstimate?.rateTableVersion === rateTable.version &&
-      areEstimateInputsEqual(latestEstimate.inputs, inputs);
-    if (isUnchanged) return { estimate: latestEstimate, isCreated: false };
+    if (areEstimatesEqual(latestEstimate, { inputs, rateTableVersion: rateTable.version })) {
+      return { estimate: latestEstimate, isCreated: false };
+    }
 
     const estimate = await transaction.estimates.insert({
       id: randomUUID(),
