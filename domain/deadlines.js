@@ -3,7 +3,7 @@ import { isMinorInjury } from './accident.js';
 import { addToDate, countDaysBetween, getKoreaDate } from './koreaTime.js';
 
 const TREATMENT_REVIEW_START_DATE = '2026-09-10';
-export const REMINDER_DAYS = 14;
+const REMINDER_DAYS = 14;
 
 const DEADLINE_RULES = [
   {

@@ -14,7 +14,7 @@
       body {
         overflow: hidden;
         background: #152a45;
-        /* Phones break Korean between words; a browser breaks it between syllables. */
+        /* Matches iOS, where the app breaks Korean between words. */
         word-break: keep-all;
       }
       #root {

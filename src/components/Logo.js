@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 import { colors, MAX_BAR_FONT_SCALE, sizes, spacing } from '../styles/theme';
 import { AppText } from './AppText';
 
-/** The mark and the app's name, for a navy ground. */
+/** The mark and the app's name, for a navy background. */
 export function Logo({ isLarge }) {
   const { t } = useTranslation();
   const size = isLarge ? sizes.iconHero : sizes.iconLarge;

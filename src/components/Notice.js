@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 import { useErrorText } from '../hooks/useErrorText';
+import { useVoiceOverAnnouncement } from '../hooks/useVoiceOverAnnouncement';
 import { radii, sizes, spacing, tones } from '../styles/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -56,6 +57,7 @@ export function Notice({ tone = 'info', icon, title, text, actionLabel, onAction
 /** Shows a failed call in the user's words. Renders nothing when `error` is null. */
 export function ErrorNotice({ error, ...props }) {
   const text = useErrorText(error);
+  useVoiceOverAnnouncement(text);
   return text && <Notice tone="danger" text={text} {...props} />;
 }
 

@@ -2,6 +2,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsOnline, useRefreshMutation } from '../hooks/useConnection';
+import { useVoiceOverAnnouncement } from '../hooks/useVoiceOverAnnouncement';
 import { MAX_BAR_FONT_SCALE, sizes, spacing, tones } from '../styles/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -10,6 +11,7 @@ export function OfflineBanner() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const refresh = useRefreshMutation();
+  useVoiceOverAnnouncement(isOnline ? null : t('common.offline'));
   if (isOnline) return null;
 
   return (

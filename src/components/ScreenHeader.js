@@ -11,7 +11,7 @@ import { NavyGradient } from './NavyGradient';
 
 /**
  * The navy header. A tab's screen sets `isRoot` for a large title and no Back button. `children`
- * sit below the title, and give their room to the keyboard while it is open.
+ * sit below the title, and collapse while the keyboard is open.
  */
 export function ScreenHeader({ title, subtitle, isRoot, overline, action, children }) {
   const { t } = useTranslation();

@@ -44,12 +44,7 @@ export function ScrollArea({ children, ...props }) {
   }, [fieldScroll]);
 
   return (
-    <ScrollView
-      ref={scrollRef}
-
-      keyboardShouldPersistTaps="handled"
-      {...props}
-    >
+    <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" {...props}>
       <FieldScrollContext value={fieldScroll}>{children}</FieldScrollContext>
     </ScrollView>
   );

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
+import { useContext, useState } from 'react';
 import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRefreshMutation } from '../hooks/useConnection';
@@ -8,16 +8,24 @@ import { ScrollArea } from './ScrollArea';
 
 function useBodyProps(isRefreshable) {
   const refresh = useRefreshMutation();
+  // Not `refresh.isPending`, which follows a tick later: the native spinner would stop and restart.
+  const [isRefreshing, setIsRefreshing] = useState(false);
   const insets = useSafeAreaInsets();
   // The tab bar already covers the home indicator.
   const bottomInset = useContext(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
+
+  function startRefresh() {
+    setIsRefreshing(true);
+    refresh.mutate(undefined, { onSettled: () => setIsRefreshing(false) });
+  }
+
   return {
     style: styles.body,
     contentContainerStyle: [styles.content, { paddingBottom: spacing.xxl + bottomInset }],
     refreshControl: isRefreshable ? (
       <RefreshControl
-        refreshing={refresh.isPending}
-        onRefresh={() => refresh.mutate()}
+        refreshing={isRefreshing}
+        onRefresh={startRefresh}
         tintColor={colors.primary}
         colors={[colors.primary]}
       />

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../styles/theme';
 import { Heading } from './AppText';
 
-/** A heading on the screen's ground, above its cards. */
+/** A heading on the screen's background, above its cards. */
 export function Section({ title, children }) {
   return (
     <View style={styles.section}>

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radii, sizes, spacing } from '../styles/theme';
 import { AppText } from './AppText';
+import { TabList } from './TabList';
 import { Touchable } from './Touchable';
 
 // Four labels share one row, so they scale less than other text.
@@ -9,7 +10,7 @@ const MAX_FONT_SCALE = 1.1;
 /** Tabs for the navy header. @param {{ options: { value: string, label: string }[] }} props */
 export function SegmentedControl({ options, value, onChange }) {
   return (
-    <View role="tablist" style={styles.control}>
+    <TabList style={styles.control}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -31,7 +32,7 @@ export function SegmentedControl({ options, value, onChange }) {
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

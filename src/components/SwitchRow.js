@@ -4,7 +4,7 @@ import { AppText, SecondaryText } from './AppText';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
 
-/** The whole row is the switch, which gives a thumb more than the track to aim at. */
+/** The whole row is the switch, so that the touch target is larger than the track. */
 export function SwitchRow({
   label,
   description,

@@ -3,10 +3,8 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { getNextClaimStep } from '../../domain/claimProgress';
 import { hasEstimate, isDraft } from '../services/localAccidents';
+import { isFormDraftKey } from './useFormDraft';
 import { useServices } from './useServices';
-
-// The useFormDraft keys of the forms that edit an accident's own records.
-const RECORD_DRAFT_KEY_PATTERN = /^(?:accident|injury|offer)Draft:(.+)$/;
 
 function compareNewestFirst(first, second) {
   return second.date.localeCompare(first.date) || second.createdAt.localeCompare(first.createdAt);
@@ -31,21 +29,19 @@ export function useAccidentStatus(accident) {
   };
 }
 
-/** Counts the accidents with work that only this phone has: saved drafts or unsaved form values. */
-export function useUnsyncedCount() {
-  const valueKeys = Object.keys(useStore(useServices().userValues.store));
-  const typedIds = valueKeys.map((key) => RECORD_DRAFT_KEY_PATTERN.exec(key)?.[1]).filter(Boolean);
-  const draftIds = useAccidents()
-    .filter(isDraft)
-    .map(({ id }) => id);
-  return new Set([...typedIds, ...draftIds]).size;
+/** True when only this phone has some work: a saved draft, or values typed into a form. */
+export function useHasUnsyncedWork() {
+  const hasTypedValues = useStore(useServices().userValues.store, (values) =>
+    Object.keys(values).some(isFormDraftKey),
+  );
+  return useAccidents().some(isDraft) || hasTypedValues;
 }
 
 /** Each action writes to SQLite, starts a sync and returns without waiting for it. */
 export function useAccidentActions() {
   const { localAccidents, sync } = useServices();
   return useMemo(() => {
-    function addSync(writeLocally) {
+    function wrapWithSync(writeLocally) {
       return (...parameters) => {
         const result = writeLocally(...parameters);
         sync.syncRecords();
@@ -53,10 +49,10 @@ export function useAccidentActions() {
       };
     }
     return {
-      createAccident: addSync(localAccidents.createAccident),
-      saveFields: addSync(localAccidents.saveFields),
-      saveInjury: addSync(localAccidents.saveInjury),
-      requestEstimate: addSync(localAccidents.requestEstimate),
+      createAccident: wrapWithSync(localAccidents.createAccident),
+      saveFields: wrapWithSync(localAccidents.saveFields),
+      saveInjury: wrapWithSync(localAccidents.saveInjury),
+      requestEstimate: wrapWithSync(localAccidents.requestEstimate),
     };
   }, [localAccidents, sync]);
 }

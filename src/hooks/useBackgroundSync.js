@@ -5,12 +5,13 @@ import { useServices } from './useServices';
 
 /** While mounted, syncs at start, on foreground and on reconnect. */
 export function useBackgroundSync() {
-  const { sync, queryClient, connectionStore } = useServices();
+  const { sync, location, queryClient, connectionStore } = useServices();
 
   useEffect(() => {
     const unsubscribeConnection = connectionStore.subscribe((state, previousState) => {
       if (state.isConnected && !previousState.isConnected) sync.syncRecords();
       if (selectIsOnline(state) && !selectIsOnline(previousState)) {
+        location.sendPendingWithdrawal();
         queryClient.invalidateQueries({}, { cancelRefetch: false });
       }
     });
@@ -20,6 +21,7 @@ export function useBackgroundSync() {
       queryClient.invalidateQueries();
     });
     sync.startSync();
+    location.sendPendingWithdrawal();
 
     return () => {
       unsubscribeConnection();
@@ -28,5 +30,5 @@ export function useBackgroundSync() {
       // Cached responses belong to the user whose session just ended.
       queryClient.clear();
     };
-  }, [sync, queryClient, connectionStore]);
+  }, [sync, location, queryClient, connectionStore]);
 }

@@ -4,12 +4,20 @@ import { useForm } from 'react-hook-form';
 import { useStore } from 'zustand';
 import { useServices } from './useServices';
 
+const NO_FIELDS = [];
+
+/** A draft key is `<form>Draft`, optionally followed by `:<accident id>`. */
+export function isFormDraftKey(key) {
+  return /^\w+Draft(:|$)/.test(key);
+}
+
 /**
  * A react-hook-form whose typed values survive leaving the screen or closing the app. Only edited
  * fields are stored, so the other fields follow `savedValues` when a sync changes them.
- * @param {string} draftKey A useUserValue key.
+ * `draftKey` is a useUserValue key. The memoized `pinnedFields` are stored along with any edit, for
+ * a default that the user accepted and that could be different next time.
  */
-export function useFormDraft({ draftKey, schema, savedValues }) {
+export function useFormDraft({ draftKey, schema, savedValues, pinnedFields = NO_FIELDS }) {
   const { userValues } = useServices();
   const hasDraft = useStore(userValues.store, (values) => draftKey in values);
   const [isDraftRestored, setIsDraftRestored] = useState(hasDraft);
@@ -27,10 +35,14 @@ export function useFormDraft({ draftKey, schema, savedValues }) {
           if (!name) return;
           const draft = { ...userValues.getValue(draftKey), [name]: values[name] };
           if (values[name] === savedValues[name]) delete draft[name];
-          userValues.setValue(draftKey, Object.keys(draft).length > 0 ? draft : null);
+          const isEdited = Object.keys(draft).length > 0;
+          for (const field of pinnedFields) {
+            if (values[field]) draft[field] = values[field];
+          }
+          userValues.setValue(draftKey, isEdited ? draft : null);
         },
       }),
-    [form, userValues, draftKey, savedValues],
+    [form, userValues, draftKey, savedValues, pinnedFields],
   );
 
   useEffect(() => {

@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
-import { useIsOnline } from './useConnection';
 import { useServices } from './useServices';
 import { useUserValue } from './useUserValue';
 
@@ -11,7 +10,6 @@ export const POSITION_QUERY_KEY = ['position'];
 /** Returns `{ hasConsent, permission }`, and keeps both current while mounted. Never prompts. */
 export function useLocationConsent() {
   const { location, consentStore } = useServices();
-  const isOnline = useIsOnline();
 
   useEffect(() => {
     location.refreshPermission();
@@ -21,10 +19,6 @@ export function useLocationConsent() {
     });
     return () => subscription.remove();
   }, [location]);
-
-  useEffect(() => {
-    if (isOnline) location.sendPendingWithdrawal();
-  }, [location, isOnline]);
 
   return useStore(consentStore);
 }

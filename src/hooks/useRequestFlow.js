@@ -5,7 +5,7 @@ import { formatPhone, phoneSchema } from '../../domain/contact';
 import { createEnumSchema } from '../../domain/fieldSchemas';
 import { listShareableFields } from '../../domain/sharedFields';
 import { nameSchema } from '../../domain/user';
-import { isSettled } from '../services/requestSubmission';
+import { isSent, isSettled } from '../services/requestSubmission';
 import { useAccidents } from './useAccidents';
 import { useFormDraft } from './useFormDraft';
 import { useSubmitRequestsMutation } from './useRequests';
@@ -28,6 +28,10 @@ function useRequestDraft({ draftKey, schema, defaultValues, accidentId, accident
     () => ({ ...defaultValues, accidentId: defaultAccidentId, name, phone }),
     [defaultValues, defaultAccidentId, name, phone],
   );
+  const pinnedFields = useMemo(
+    () => ['accidentId', ...Object.keys(defaultValues)],
+    [defaultValues],
+  );
   const accidentIdSchema = createEnumSchema(accidents.map(({ id }) => id));
 
   return useFormDraft({
@@ -35,6 +39,7 @@ function useRequestDraft({ draftKey, schema, defaultValues, accidentId, accident
     draftKey: accidentId ? `${draftKey}:${accidentId}` : draftKey,
     schema: contactSchema.extend({ accidentId: accidentIdSchema }).and(schema),
     savedValues,
+    pinnedFields,
   });
 }
 
@@ -80,8 +85,7 @@ export function useRequestFlow({ buildRequest, ...draftOptions }) {
     });
     setSubmission(consentedSubmission);
     setOutcomes(nextOutcomes);
-    const isAnySent = nextOutcomes.some(({ request }) => request);
-    if (isAnySent && nextOutcomes.every(isSettled)) draft.deleteDraft();
+    if (nextOutcomes.some(isSent) && nextOutcomes.every(isSettled)) draft.deleteDraft();
   }
 
   return {
@@ -90,6 +94,7 @@ export function useRequestFlow({ buildRequest, ...draftOptions }) {
     accident,
     submission,
     outcomes,
+    isSent: outcomes.some(isSent),
     isSending: mutation.isPending,
     openConsent,
     closeConsent,

@@ -5,6 +5,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
+import { TabList } from '../components/TabList';
 import { Touchable } from '../components/Touchable';
 import { colors, MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '../styles/theme';
 
@@ -13,10 +14,7 @@ const ICONS = { Home: House, Hospitals: Hospital, Requests: ClipboardList, Setti
 export function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
   return (
-    <View
-      role="tablist"
-      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
-    >
+    <TabList style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
       {state.routes.map(({ key, name }, index) => {
         const isSelected = index === state.index;
         const color = isSelected ? colors.accentOnDark : colors.textSecondaryOnDark;
@@ -41,7 +39,7 @@ export function TabBar({ state, navigation, insets }) {
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

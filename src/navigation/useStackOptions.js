@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 
 export function useStackOptions() {
@@ -6,7 +6,8 @@ export function useStackOptions() {
   return {
     headerShown: false,
     cardStyle: styles.card,
-    ...(isMotionReduced && { animation: 'none' }),
+    // Without an animation the navigator would also turn off iOS's swipe back.
+    ...(isMotionReduced && { animation: 'none', gestureEnabled: Platform.OS === 'ios' }),
   };
 }
 

@@ -40,6 +40,7 @@ export function createServices(adapters) {
     api,
     secureStore,
     sessionStore,
+    connectionStore,
     userValues,
     wipeUserData,
   });

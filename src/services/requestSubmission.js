@@ -49,13 +49,17 @@ async function submitRequest(services, submission, type) {
   }
 }
 
+export function isSent({ request }) {
+  return Boolean(request);
+}
+
 export function isDuplicate({ error }) {
   return error?.code === 'DUPLICATE_PENDING_REQUEST';
 }
 
 /** True when the outcome's request exists on the server, so a retry has nothing to send. */
 export function isSettled(outcome) {
-  return Boolean(outcome.request) || isDuplicate(outcome);
+  return isSent(outcome) || isDuplicate(outcome);
 }
 
 export function isRetryable({ error }) {

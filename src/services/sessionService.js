@@ -1,7 +1,16 @@
+import { NETWORK_ERROR } from './apiError';
+
 const TOKEN_KEY = 'sessionToken';
 
 /** Starts and ends sessions, and keeps the phone's data with the one user who owns it. */
-export function createSessionService({ api, secureStore, sessionStore, userValues, wipeUserData }) {
+export function createSessionService({
+  api,
+  secureStore,
+  sessionStore,
+  connectionStore,
+  userValues,
+  wipeUserData,
+}) {
   async function endSession({ isExpired }) {
     sessionStore.setState({ status: 'signedOut', token: null, isExpired });
     await secureStore.deleteItem(TOKEN_KEY);
@@ -13,7 +22,8 @@ export function createSessionService({ api, secureStore, sessionStore, userValue
   }
 
   async function restoreSession() {
-    const token = await secureStore.getItem(TOKEN_KEY);
+    // An unreadable keychain entry only requires a new sign-in.
+    const token = await secureStore.getItem(TOKEN_KEY).catch(() => null);
     const hasUser = userValues.getValue('user') !== null;
     // The iOS keychain survives a reinstall, so a token counts only together with its user.
     if (token && hasUser) sessionStore.setState({ status: 'signedIn', token });
@@ -30,15 +40,20 @@ export function createSessionService({ api, secureStore, sessionStore, userValue
   }
 
   async function signOut() {
-    // Signing out must work offline. A token that was not revoked is erased here and idles out.
+    // Signing out must work offline. If the call fails, the token is still erased from the phone.
     api.post('/auth/sign-out').catch(() => {});
     await wipeSession();
   }
 
   async function deleteAccount() {
     // If the response is lost, the next call gets a 401, and expireSession finishes the wipe.
-    userValues.setValue('isDeletionRequested', true);
-    await api.delete('/me');
+    if (connectionStore.getState().isConnected) userValues.setValue('isDeletionRequested', true);
+    try {
+      await api.delete('/me');
+    } catch (error) {
+      if (error.code !== NETWORK_ERROR) userValues.setValue('isDeletionRequested', null);
+      throw error;
+    }
     await wipeSession();
   }
 

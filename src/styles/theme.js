@@ -15,7 +15,6 @@ export const colors = {
   textSecondary: '#566173',
   textOnDark: '#FFFFFF',
   textSecondaryOnDark: '#C5D2E4',
-  textDisabled: '#A9A392',
   success: '#115E59',
   warning: '#6E4F0C',
   danger: '#8C3B2A',

@@ -93,6 +93,7 @@ describe('searchRegions', () => {
   test.each([
     ['전라북도', '52'],
     ['강원도', '51'],
+    ['제주도', '50'],
     ['광주광역시', '12'],
   ])('finds a province by its former name %s', (query, code) => {
     expect(searchCodes(query)[0]).toBe(code);

@@ -1,38 +1,34 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { addToDate, getKoreaDate } from '../../domain/koreaTime';
 import { formatDate } from '../../domain/dateText';
-import {
-  fillNewAccident,
-  pressButton,
-  renderAccident,
-  renderEmptyHome,
-  typeInto,
-} from '../support/accidentSteps';
+import { fillNewAccident, renderAccident, renderEmptyHome } from '../support/accidentSteps';
+import { pressButton, typeInto } from '../support/appSteps';
 
 async function openDeleteSheet(app) {
-  await pressButton(app, 'Edit accident');
-  await pressButton(app, 'Delete accident');
+  await pressButton(app.user, 'Edit accident');
+  await pressButton(app.user, 'Delete accident');
 }
 
 test('saving an empty form names each missing field', async () => {
   const app = await renderEmptyHome();
-  await pressButton(app, 'Add accident');
+  await pressButton(app.user, 'Add accident');
 
-  await pressButton(app, 'Save');
+  await pressButton(app.user, 'Save');
 
   expect(await screen.findAllByRole('alert')).toHaveLength(3);
 });
 
 test("the fault share is echoed with the other party's", async () => {
-  await pressButton(await renderEmptyHome(), 'Add accident');
+  const { user } = await renderEmptyHome();
+  await pressButton(user, 'Add accident');
   typeInto('Your share of fault', '20');
   expect(await screen.findByText('You 20 : other party 80')).toBeVisible();
 });
 
 test('the calendar offers no day after today', async () => {
   const app = await renderEmptyHome();
-  await pressButton(app, 'Add accident');
-  await pressButton(app, /^Accident date/);
+  await pressButton(app.user, 'Add accident');
+  await pressButton(app.user, /^Accident date/);
 
   const name = formatDate(addToDate(getKoreaDate(), { days: 1 }), 'en', 'weekdayDate');
   expect(screen.queryByRole('button', { name, disabled: false })).toBeNull();
@@ -43,7 +39,7 @@ test('a description over the limit is refused without being cut', async () => {
   await fillNewAccident(app);
   typeInto('What happened', '가'.repeat(1001));
 
-  await pressButton(app, 'Save');
+  await pressButton(app.user, 'Save');
 
   expect(await screen.findByText('Use at most 1,000 characters.')).toBeVisible();
   expect(screen.getByLabelText('What happened')).toHaveDisplayValue('가'.repeat(1001));
@@ -51,32 +47,33 @@ test('a description over the limit is refused without being cut', async () => {
 
 test('typed values survive closing the app', async () => {
   const app = await renderEmptyHome();
-  await pressButton(app, 'Add accident');
+  await pressButton(app.user, 'Add accident');
   typeInto('What happened', 'Hit from behind');
 
-  await pressButton(await app.restartApp(), 'Add accident');
+  const { user } = await app.restartApp();
+  await pressButton(user, 'Add accident');
 
   expect(screen.getByLabelText('What happened')).toHaveDisplayValue('Hit from behind');
 });
 
 test('restored values can be discarded', async () => {
   const app = await renderEmptyHome();
-  await pressButton(app, 'Add accident');
+  await pressButton(app.user, 'Add accident');
   typeInto('What happened', 'Hit from behind');
   const restartedApp = await app.restartApp();
-  await pressButton(restartedApp, 'Add accident');
+  await pressButton(restartedApp.user, 'Add accident');
 
-  await pressButton(restartedApp, 'Discard');
+  await pressButton(restartedApp.user, 'Discard what I typed');
 
   expect(screen.getByLabelText('What happened')).toHaveDisplayValue('');
 });
 
 test('an edit reaches the server', async () => {
   const app = await renderAccident();
-  await pressButton(app, 'Edit accident');
+  await pressButton(app.user, 'Edit accident');
   typeInto('Claim number', ' 2027-001 ');
 
-  await pressButton(app, 'Save');
+  await pressButton(app.user, 'Save');
 
   await waitFor(async () =>
     expect(await app.account.listAccidents()).toMatchObject([{ claimNo: '2027-001' }]),

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { addToDate, getKoreaDate } from '../../domain/koreaTime';
+import { pressButton } from '../support/appSteps';
 import { BOOKING_PROFILE, openBookingForm, pickWednesdayMorning } from '../support/bookingSteps';
 import { buildWeeklyHours, findNextDate } from '../support/hospitalData';
-import { findCalendarDay, pressButton, renderNearbyHospitals } from '../support/hospitalSteps';
+import { findCalendarDay, renderNearbyHospitals } from '../support/hospitalSteps';
 
 async function renderBookingForm(hospital = {}, otherHospital) {
   const partners = [hospital, otherHospital].filter(Boolean);

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { pressButton, selectTab } from '../support/appSteps';
 import {
   BOOKING_PROFILE,
   findSentHeading,
@@ -7,13 +8,7 @@ import {
   submitBooking,
 } from '../support/bookingSteps';
 import { findNextDate } from '../support/hospitalData';
-import {
-  findHospitalCard,
-  openTab,
-  pickRegion,
-  pressButton,
-  renderNearbyHospitals,
-} from '../support/hospitalSteps';
+import { findHospitalCard, pickRegion, renderNearbyHospitals } from '../support/hospitalSteps';
 import { createTestAccount, renderApp } from '../support/renderApp';
 import { agreeAndSend, openConsentSheet } from '../support/requestFlow';
 
@@ -135,7 +130,7 @@ test('with location denied, the whole journey works and no position is read or s
   await pressButton(user, 'Compare similar cases');
   await screen.findByText(/^Median of \d similar estimates/);
   await pressButton(user, 'Back');
-  await openTab(user, 'Hospitals');
+  await selectTab(user, 'Hospitals');
   await pickRegion(user);
   await findHospitalCard();
   await openBookingForm(user);

@@ -1,10 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import {
-  chooseGrade,
-  fillNewAccident,
-  pressButton,
-  renderAccident,
-} from '../support/accidentSteps';
+import { chooseGrade, fillNewAccident, renderAccident } from '../support/accidentSteps';
+import { pressButton } from '../support/appSteps';
 import { createTestAccount, renderApp } from '../support/renderApp';
 
 async function waitForSavedEstimate({ account }, latestEstimate) {
@@ -30,7 +26,7 @@ test('an estimate made offline is saved after reconnecting', async () => {
   const app = await renderAccident({ faultPct: 0 });
   await app.setOnline(false);
   await chooseGrade(app, 11);
-  await pressButton(app, 'Estimate');
+  await pressButton(app.user, 'Estimate');
   expect(await screen.findByText('₩200,000')).toBeVisible();
 
   await app.setOnline(true);
@@ -41,10 +37,10 @@ test('an estimate made offline is saved after reconnecting', async () => {
 test('without cached rates the estimate asks for one connection', async () => {
   const app = await renderApp({ account: await createTestAccount(), isOnline: false });
   await fillNewAccident(app);
-  await pressButton(app, 'Save');
+  await pressButton(app.user, 'Save');
   await chooseGrade(app, 12);
 
-  await pressButton(app, 'Estimate');
+  await pressButton(app.user, 'Estimate');
 
   expect(await screen.findByRole('heading', { name: 'Connect once to load rates.' })).toBeVisible();
 });
@@ -63,7 +59,7 @@ test('the estimate can be saved with the new rates', async () => {
   const app = await renderAccident({ injury: {} });
   await publishRates(app, { perVisitAllowance: 10_000 });
 
-  await pressButton(app, 'Save with the new rates');
+  await pressButton(app.user, 'Save with the new rates');
 
   await waitForSavedEstimate(app, { total: 2_380_000, rateTableVersion: '2027-01' });
 });
@@ -82,4 +78,13 @@ test('the low figure stands beside the link to the offer check', async () => {
   expect(
     await screen.findByRole('button', { name: /Check the insurer's offer/ }),
   ).toHaveTextContent(/as low as ₩592,000/);
+});
+
+test('after an edit, the rate notice names no outdated amount', async () => {
+  const app = await renderAccident({ injury: {} });
+  await app.account.callApi('PATCH', `/accidents/${app.accident.id}`, { faultPct: 0 });
+
+  await publishRates(app, { perVisitAllowance: 10_000 });
+
+  expect(await screen.findByText(/uses the new rates and your latest details/)).toBeVisible();
 });

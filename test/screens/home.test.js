@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { addToDate, getKoreaDate } from '../../domain/koreaTime';
-import { fillNewAccident, pressButton, renderEmptyHome } from '../support/accidentSteps';
+import { fillNewAccident, renderEmptyHome } from '../support/accidentSteps';
+import { pressButton } from '../support/appSteps';
 import { createTestAccount, renderApp } from '../support/renderApp';
 
 async function renderHomeWithAccident(fields) {
@@ -43,7 +44,7 @@ test.each([
 
 test('a deadline is added to the calendar as an all-day event', async () => {
   const app = await renderHomeWithAccident();
-  await pressButton(app, /Medical certificate due in 7 days/);
+  await pressButton(app.user, /Medical certificate due in 7 days/);
 
   await app.user.press((await screen.findAllByRole('button', { name: 'Add to calendar' }))[0]);
 
@@ -71,7 +72,7 @@ test('closing the app during a sync stores the accident once', async () => {
     count: 1,
   });
   await fillNewAccident(app);
-  await pressButton(app, 'Save');
+  await pressButton(app.user, 'Save');
   await waitFor(() =>
     expect(app.backend.receivedRequests).toContainEqual(
       expect.objectContaining({ method: 'POST', path: '/accidents' }),

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { WEEKDAYS } from '../../domain/openingHours';
+import { pressButton } from '../support/appSteps';
 import { buildWeeklyHours } from '../support/hospitalData';
-import { findHospitalCard, pressButton, renderNearbyHospitals } from '../support/hospitalSteps';
+import { findHospitalCard, renderNearbyHospitals } from '../support/hospitalSteps';
 
 async function renderDetail(partner = {}, options = {}) {
   const app = await renderNearbyHospitals({ partners: [partner], ...options });

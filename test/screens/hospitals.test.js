@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
+import { pressButton } from '../support/appSteps';
 import {
   findHospitalCard,
   pickRegion,
-  pressButton,
   renderHospitalsTab,
   renderNearbyHospitals,
 } from '../support/hospitalSteps';

@@ -1,10 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { pressButton, selectTab } from '../support/appSteps';
 import {
   findHospitalCard,
   listPartnerSearches,
-  openTab,
   pickRegion,
-  pressButton,
   renderHospitalsTab,
   renderNearbyHospitals,
 } from '../support/hospitalSteps';
@@ -90,7 +89,7 @@ describe('reading the position', () => {
   test('does not happen while another tab is showing', async () => {
     const { user, adapters, setAppState } = await renderNearbyHospitals();
     await findHospitalCard();
-    await openTab(user, 'Home');
+    await selectTab(user, 'Home');
     adapters.location.getPosition.mockClear();
 
     await setAppState('active');
@@ -149,7 +148,7 @@ describe('after a refusal', () => {
     const { adapters, setAppState, restartApp } = await refuseSystemPrompt();
 
     await setAppState('active');
-    await openTab((await restartApp()).user, 'Hospitals');
+    await selectTab((await restartApp()).user, 'Hospitals');
 
     await screen.findByRole('heading', { name: 'Choose a region' });
     expect(adapters.location.requestPermission).toHaveBeenCalledTimes(1);
@@ -159,9 +158,9 @@ describe('after a refusal', () => {
     const { user, device } = await refuseSystemPrompt();
     device.state.locationPromptResult = 'granted';
 
-    await openTab(user, 'Settings');
+    await selectTab(user, 'Settings');
     await user.press(await findLocationSwitch());
-    await openTab(user, 'Hospitals');
+    await selectTab(user, 'Hospitals');
 
     expect(await screen.findByRole('button', { name: 'Search area, Near me' })).toBeVisible();
   });
@@ -172,9 +171,9 @@ describe('Settings', () => {
     const { user, account } = await renderNearbyHospitals();
     await findHospitalCard();
 
-    await openTab(user, 'Settings');
+    await selectTab(user, 'Settings');
     await user.press(await findLocationSwitch());
-    await openTab(user, 'Hospitals');
+    await selectTab(user, 'Hospitals');
 
     expect(await screen.findByRole('heading', { name: 'Choose a region' })).toBeVisible();
     await waitForServerConsent(account, false);
@@ -182,7 +181,7 @@ describe('Settings', () => {
 
   test('switching it off offline applies at once and reaches the server later', async () => {
     const { user, account, setOnline } = await renderNearbyHospitals();
-    await openTab(user, 'Settings');
+    await selectTab(user, 'Settings');
     await setOnline(false);
 
     await user.press(await findLocationSwitch());
@@ -195,7 +194,7 @@ describe('Settings', () => {
   test('links to the system settings when location is blocked there', async () => {
     const { user, adapters } = await renderHospitalsTab({ locationPermission: 'blocked' });
 
-    await openTab(user, 'Settings');
+    await selectTab(user, 'Settings');
     await pressButton(user, /Open phone settings/);
 
     expect(adapters.linking.openSettings).toHaveBeenCalledTimes(1);
@@ -204,7 +203,7 @@ describe('Settings', () => {
   test('offers the system prompt when the consent came from another phone', async () => {
     const { user, adapters } = await renderHospitalsTab({ profile: { locationConsent: true } });
 
-    await openTab(user, 'Settings');
+    await selectTab(user, 'Settings');
     await pressButton(user, /Allow on this phone/);
 
     await waitFor(() => expect(adapters.location.requestPermission).toHaveBeenCalledTimes(1));

@@ -1,10 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { openFirstAccident, pressButton, renderAccident, typeInto } from '../support/accidentSteps';
+import { renderAccident } from '../support/accidentSteps';
+import { openFirstAccident, pressButton, typeInto } from '../support/appSteps';
 
 // The default accident's estimate is 2,364,000 and its low figure is 592,000.
 async function openOfferCheck(fields) {
   const app = await renderAccident({ injury: {}, ...fields });
-  await pressButton(app, /Check the insurer's offer/);
+  await pressButton(app.user, /Check the insurer's offer/);
   await screen.findByText('Why an insurer may pay less');
   return app;
 }
@@ -44,8 +45,8 @@ test('a ground that is switched off stays listed after a restart', async () => {
   await app.user.press(screen.getByRole('switch', HOSPITAL_DAYS_SWITCH));
 
   const restartedApp = await app.restartApp();
-  await openFirstAccident(restartedApp);
-  await pressButton(restartedApp, /Check the insurer's offer/);
+  await openFirstAccident(restartedApp.user);
+  await pressButton(restartedApp.user, /Check the insurer's offer/);
 
   expect(await screen.findByRole('switch', HOSPITAL_DAYS_SWITCH)).toBeChecked();
 });
@@ -59,5 +60,18 @@ test('an offer typed offline syncs after reconnecting', async () => {
 
   await waitFor(async () =>
     expect(await app.account.listAccidents()).toMatchObject([{ offerAmount: 1_500_000 }]),
+  );
+});
+
+test('an offer is saved while the other field is invalid', async () => {
+  const app = await openOfferCheck();
+  typeInto('Treatment bills paid so far', '100');
+
+  typeInto("Insurer's offer", '2000000');
+
+  await waitFor(async () =>
+    expect(await app.account.listAccidents()).toMatchObject([
+      { offerAmount: 2_000_000, paidTreatmentAmount: null },
+    ]),
   );
 });

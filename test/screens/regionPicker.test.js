@@ -1,11 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton, selectTab } from '../support/appSteps';
 import { addCleanup } from '../support/cleanups';
 import {
   findHospitalCard,
   listPartnerSearches,
-  openTab,
   pickRegion,
-  pressButton,
   renderHospitalsTab,
   renderNearbyHospitals,
 } from '../support/hospitalSteps';
@@ -103,7 +102,7 @@ test('the chosen region is remembered after a restart', async () => {
   await pickRegion(user);
   await findHospitalCard();
 
-  await openTab((await restartApp()).user, 'Hospitals');
+  await selectTab((await restartApp()).user, 'Hospitals');
 
   expect(await screen.findByRole('button', { name: 'Search area, Seoul · Mapo-gu' })).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { pressButton } from '../support/appSteps';
 import { createTestAccount } from '../support/renderApp';
 import {
   agreeAndSend,
@@ -171,4 +172,17 @@ describe('"Both"', () => {
     );
     expect(posts).toHaveLength(3);
   });
+});
+
+test('a draft stays with its accident when a newer one is added', async () => {
+  const account = await createTestAccount();
+  await account.createAccident({ date: '2026-03-02' });
+  const app = await renderFilledRepairForm(account);
+  await account.createAccident({ date: '2026-06-01' });
+
+  const { user } = await app.restartApp();
+  await screen.findByText('1 Jun 2026');
+  await pressButton(user, 'Repair & rental');
+
+  expect(await screen.findByRole('button', { name: 'Accident, 2 Mar 2026' })).toBeVisible();
 });

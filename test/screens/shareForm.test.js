@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { openAccidentTab } from '../support/appSteps';
 import { DEFAULT_INJURY } from '../support/createAccount';
-import { openAccidentTab } from '../support/openAccident';
 import { consentAndShare, findConsentCheckbox, openSendToInsurer } from '../support/sendToInsurer';
 
 const SHARE_PATH = '/accidents/*/share';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, typeInto } from '../support/accidentSteps';
+import { pressButton, typeInto } from '../support/appSteps';
 import { renderApp } from '../support/renderApp';
 
 const PHONE = '+821012345678';
@@ -10,7 +10,7 @@ async function tickConsent({ user }) {
 
 async function submitContact(app, contact) {
   typeInto('Phone number or e-mail', contact);
-  await pressButton(app, 'Send me a code');
+  await pressButton(app.user, 'Send me a code');
 }
 
 async function openCodeStep({ hasConsent = true } = {}) {
@@ -49,7 +49,7 @@ test('a new user who skipped the consent gives it on the code step', async () =>
   await screen.findByText(/To create an account/);
 
   await tickConsent(app);
-  await pressButton(app, 'Sign in');
+  await pressButton(app.user, 'Sign in');
 
   expect(await screen.findByText('No accidents yet')).toBeVisible();
 });
@@ -61,7 +61,7 @@ test('a new code cannot be requested during the countdown', async () => {
 
 test('going back from the code step keeps the typed contact', async () => {
   const app = await openCodeStep();
-  await pressButton(app, 'Use another number or e-mail');
+  await pressButton(app.user, 'Use another number or e-mail');
   expect(await screen.findByLabelText('Phone number or e-mail')).toHaveDisplayValue(
     '010 1234 5678',
   );
@@ -89,7 +89,7 @@ test('a failed connection can be retried', async () => {
   app.backend.setSwitch({ type: 'unreachable', count: 1 });
   await submitContact(app, 'minji@example.com');
 
-  await pressButton(app, 'Retry');
+  await pressButton(app.user, 'Retry');
 
   expect(await screen.findByLabelText('6-digit code')).toBeVisible();
 });
@@ -97,4 +97,15 @@ test('a failed connection can be retried', async () => {
 test('a Korean phone starts in Korean', async () => {
   await renderApp({ languageCode: 'ko' });
   expect(screen.getByRole('button', { name: '인증번호 받기' })).toBeVisible();
+});
+
+test('a code autofilled after a wrong one replaces it', async () => {
+  const { code } = await openCodeStep();
+  const wrongCode = code === '111111' ? '222222' : '111111';
+  typeInto('6-digit code', wrongCode);
+  await screen.findByRole('alert');
+
+  typeInto('6-digit code', wrongCode + code);
+
+  expect(await screen.findByText('No accidents yet')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { openAccidentTab } from '../support/appSteps';
 import { DEFAULT_INJURY } from '../support/createAccount';
-import { openAccidentTab } from '../support/openAccident';
 import { createTestAccount, renderApp } from '../support/renderApp';
 
 const FIVE_TOTALS = [1_000_000, 1_500_000, 2_000_000, 2_500_000, 4_000_000];

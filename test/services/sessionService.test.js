@@ -129,3 +129,24 @@ test("a second phone cannot upload a deleted account's records to its successor"
 
   expect((await secondPhone.api.get('/accidents')).accidents).toEqual([]);
 });
+
+test('an account deletion that failed offline does not cost the drafts at the next 401', async () => {
+  const services = await startServices(account);
+  services.connectionStore.setState({ isConnected: false });
+  backend.setSwitch({ type: 'unreachable', method: 'DELETE', count: 1 });
+  await expect(services.session.deleteAccount()).rejects.toMatchObject({ code: 'NETWORK_ERROR' });
+  services.connectionStore.setState({ isConnected: true });
+
+  const id = await expireSessionWithDraft(services);
+
+  expect(services.localAccidents.listDrafts()).toMatchObject([{ id }]);
+});
+
+test('an unreadable keychain asks for a new sign-in', async () => {
+  const device = await createTestDevice();
+  device.adapters.secureStore.getItem.mockRejectedValue(new Error('Could not decrypt the value'));
+
+  const { sessionStore } = await startServices(account, device);
+
+  expect(sessionStore.getState().status).toBe('signedOut');
+});

@@ -1,21 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { openFirstAccident, pressButton } from './appSteps';
 import { createTestAccount, renderApp } from './renderApp';
-
-export async function pressButton({ user }, name) {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
-export async function selectTab({ user }, name) {
-  await user.press(await screen.findByRole('tab', { name }));
-}
-
-export function typeInto(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
-export async function openFirstAccident(app) {
-  await pressButton(app, /Estimated settlement/);
-}
 
 /** Renders the app on one accident's detail screen. Without `injury` that is the injury form. */
 export async function renderAccident(fields) {
@@ -24,7 +9,7 @@ export async function renderAccident(fields) {
     ? account.createEstimatedAccident(fields)
     : account.createAccident(fields));
   const app = await renderApp({ account });
-  await openFirstAccident(app);
+  await openFirstAccident(app.user);
   return { ...app, accident };
 }
 
@@ -37,14 +22,14 @@ export async function renderEmptyHome() {
 
 /** Opens the accident form and fills it for today, as a driver. */
 export async function fillNewAccident(app) {
-  await pressButton(app, 'Add accident');
-  await pressButton(app, /^Accident date/);
+  await pressButton(app.user, 'Add accident');
+  await pressButton(app.user, /^Accident date/);
   for (const name of ['Today', 'Driver', 'Samsung Fire']) {
     await app.user.press(screen.getByRole('radio', { name }));
   }
 }
 
 export async function chooseGrade(app, grade) {
-  await pressButton(app, /^Injury grade/);
+  await pressButton(app.user, /^Injury grade/);
   await app.user.press(screen.getByRole('radio', { name: `Grade ${grade}` }));
 }

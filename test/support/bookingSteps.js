@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { pressButton } from './appSteps';
 import { findNextDate } from './hospitalData';
-import { findCalendarDay, findHospitalCard, pressButton } from './hospitalSteps';
+import { findCalendarDay, findHospitalCard } from './hospitalSteps';
 import { agreeAndSend, openConsentSheet } from './requestFlow';
 
 export const BOOKING_PROFILE = { name: '김민지', contactPhone: '+821012345678' };

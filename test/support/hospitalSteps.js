@@ -1,18 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { formatDate } from '../../domain/dateText';
+import { pressButton, selectTab } from './appSteps';
 import { createTestAccount, renderApp } from './renderApp';
 
 export const HOSPITAL_NAME = '가온정형외과의원';
 
 const MAX_MONTH_STEPS = 3;
-
-export async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
-export async function openTab(user, name) {
-  await user.press(await screen.findByRole('tab', { name }));
-}
 
 /** Needs the region picker on screen. */
 export async function pickRegion(user, provinceName = 'Seoul', districtName = 'Mapo-gu') {
@@ -44,7 +37,7 @@ export async function renderHospitalsTab({ account, profile, partners = [{}], ..
   account ??= await createTestAccount(profile);
   const seededPartners = await account.backend.seedPartners(partners);
   const app = await renderApp({ account, ...options });
-  await openTab(app.user, options.languageCode === 'ko' ? '병원' : 'Hospitals');
+  await selectTab(app.user, options.languageCode === 'ko' ? '병원' : 'Hospitals');
   return { ...app, partners: seededPartners };
 }
 

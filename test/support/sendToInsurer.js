@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openAccidentTab } from './openAccident';
+import { openAccidentTab } from './appSteps';
 import { createTestAccount, renderApp } from './renderApp';
 
 /** Seeds an accident estimated at 2,364,000, runs `prepare({ account, accident })`, opens the screen. */

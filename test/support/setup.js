@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { runCleanups } from './cleanups';
 
@@ -17,5 +18,18 @@ console.warn = (message, ...details) => {
 
 // Screens wait for real HTTP calls to the fake backend.
 configure({ asyncUtilTimeout: 10_000 });
+
+// Those calls also finish between a test's steps, where no act() can wrap their state updates.
+beforeEach(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+// A query's 5-minute garbage collection timer outlives the app, and would keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 afterEach(runCleanups);

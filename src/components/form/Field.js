@@ -1,10 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { colors, sizes, spacing } from '../../styles/theme';
 import { AppText, SecondaryText } from '../AppText';
 
 export function FieldError({ text }) {
+  useVoiceOverAnnouncement(text);
   return (
     <View accessible role="alert" aria-live="polite" style={styles.error}>
       <View style={styles.errorIcon}>

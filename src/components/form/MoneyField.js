@@ -14,8 +14,9 @@ import { Input } from '../Input';
 import { Field } from './Field';
 import { useFormField } from './useFormField';
 
-// Past 15 digits a number loses precision, so longer text stays as typed.
-const PLAIN_DIGITS_PATTERN = /^,*(\d,*){1,15}$/;
+// Other text stays as typed: a leading zero or comma remains while the first digit is being
+// replaced, and past 15 digits a number loses precision.
+const PLAIN_DIGITS_PATTERN = /^[1-9](,*\d){0,14},*$/;
 
 function groupDigits(text) {
   return PLAIN_DIGITS_PATTERN.test(text.normalize('NFKC')) ? formatNumber(parseWon(text)) : text;

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatRegion, getShortProvinceName, searchRegions } from '../../../domain/regionLookup';
+import { searchWhileComposing } from '../../../domain/text';
 import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../styles/theme';
 import { SecondaryText } from '../AppText';
@@ -16,7 +17,7 @@ const MAX_RESULT_COUNT = 40;
 function RegionResults({ query, onSelect }) {
   const { t } = useTranslation();
   const { language } = useFormat();
-  const regions = searchRegions(query);
+  const regions = searchWhileComposing(searchRegions, query);
 
   function formatTitle({ code, province, district }) {
     return district

@@ -1,5 +1,4 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 import { formatPhone } from '../../../domain/contact';
 import { toKoreaDateTime } from '../../../domain/koreaTime';
@@ -12,20 +11,6 @@ const ASSUMED_APPOINTMENT_DURATION = { hours: 1 };
 
 export function hasAppointment({ status, scheduledAt }) {
   return status === 'scheduled' && Boolean(scheduledAt);
-}
-
-export function CallButton({ partner, ...props }) {
-  const { t } = useTranslation();
-  const { dialPhone } = useDeviceActions();
-  return (
-    <Button
-      label={t('common.call')}
-      icon={Phone}
-      variant="secondary"
-      onPress={() => dialPhone(partner.phone)}
-      {...props}
-    />
-  );
 }
 
 export function CalendarButton({ request, ...props }) {

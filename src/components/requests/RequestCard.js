@@ -6,11 +6,12 @@ import { useRequestText } from '../../hooks/useRequestText';
 import { spacing } from '../../styles/theme';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
+import { CallButton } from '../CallButton';
 import { Card } from '../Card';
 import { Divider } from '../Divider';
 import { Touchable } from '../Touchable';
 import { CancelRequestSheet } from './CancelRequestSheet';
-import { CalendarButton, CallButton, hasAppointment } from './RequestActions';
+import { CalendarButton, hasAppointment } from './RequestActions';
 import { RequestProgress } from './RequestProgress';
 import { RequestSummary } from './RequestSummary';
 

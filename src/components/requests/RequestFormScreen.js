@@ -11,7 +11,7 @@ import { SubmissionResult } from './SubmissionResult';
 export function RequestFormScreen({ flow, header, children }) {
   const { t } = useTranslation();
 
-  if (flow.outcomes.some(({ request }) => request)) {
+  if (flow.isSent) {
     return (
       <Screen header={header}>
         <SubmissionResult flow={flow} />

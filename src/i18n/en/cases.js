@@ -42,7 +42,6 @@ export const cases = {
   notEnoughText:
     'A comparison needs at least {{minCount}} cases. Try a nearby grade or other hospital days, or ask an adjuster.',
   tryOtherCriteria: 'Try another grade or days',
-  askAdjuster: 'Ask an adjuster for free',
   noGradeText: 'Cases are matched by injury grade and days in hospital.',
   enterInjury: 'Enter your injury',
 };

@@ -27,7 +27,7 @@ export const common = {
   previousYear: 'Previous year',
   nextYear: 'Next year',
   draftRestored: 'We kept what you typed last time.',
-  discardDraft: 'Discard',
+  discardDraft: 'Discard what I typed',
   useSuggestedAmount: 'Use {{amount}}',
   stepProgress: 'Step {{current}} of {{total}}: {{label}}',
   allStepsDone: 'All steps done',

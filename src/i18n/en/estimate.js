@@ -12,6 +12,7 @@ export const estimate = {
   ratesChangedTitle: 'New rates changed your estimate',
   ratesChangedText:
     'Your last saved estimate was {{previous}}. With the new rates it is {{current}}.',
+  ratesChangedAfterEdit: 'The amount below uses the new rates and your latest details.',
   saveWithNewRates: 'Save with the new rates',
   seriousTitle: 'Your claim may be well above this',
   seriousText:

@@ -14,12 +14,12 @@ export const settings = {
   signOutText:
     'Your records are erased from this phone. Synced ones come back when you sign in again.',
   signOutAnyway: 'Discard and sign out',
-  unsyncedTitle_one: '{{count}} accident has unsynced changes',
-  unsyncedTitle_other: '{{count}} accidents have unsynced changes',
-  unsyncedText: 'They will be lost. To keep them, save them and connect to the internet first.',
+  unsyncedTitle: 'Some work is only on this phone',
+  unsyncedText:
+    'Drafts and unsent forms will be lost. To keep them, finish them and connect to the internet first.',
   deleteAccount: 'Delete account',
   deleteTitle: 'Delete your account?',
-  deleteText: 'This removes, on every phone:',
+  deleteText: 'This removes from our server and this phone:',
   deletedItems: [
     'Your sign-in, name and callback number',
     'All accidents, injuries and estimates',

@@ -2,7 +2,7 @@ export const accident = {
   title: '{{date}} 사고',
   summary: '{{role}} · 내 과실 {{faultPct}}%',
   tabs: { injury: '부상·치료', estimate: '합의금', cases: '유사 사례', requests: '요청' },
-  newTitle: '사고 등록',
+  newTitle: '사고 추가',
   editTitle: '사고 수정',
   date: '사고 날짜',
   datePlaceholder: '날짜 선택',

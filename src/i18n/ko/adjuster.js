@@ -1,5 +1,5 @@
 export const adjuster = {
-  title: '손해사정사 상담',
+  title: '손해사정 상담',
   freeTitle: '상담은 무료예요',
   freeText:
     '독립 손해사정사에게 물어보세요. 상담 뒤에 일을 맡기는 건 선택이고, 그때는 비용이 들어요.',

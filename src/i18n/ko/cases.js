@@ -41,7 +41,6 @@ export const cases = {
   notEnoughText:
     '사례가 {{minCount}}건 이상 모여야 비교할 수 있어요. 급수나 입원 일수를 바꿔 보거나 손해사정사에게 물어보세요.',
   tryOtherCriteria: '다른 조건으로 찾아보기',
-  askAdjuster: '손해사정사 무료 상담',
   noGradeText: '상해급수와 입원 일수가 비슷한 사례를 찾아 드려요.',
   enterInjury: '부상 내용 입력하기',
 };

@@ -27,7 +27,7 @@ export const common = {
   previousYear: '이전 해',
   nextYear: '다음 해',
   draftRestored: '입력하던 내용을 불러왔어요.',
-  discardDraft: '되돌리기',
+  discardDraft: '입력하던 내용 지우기',
   useSuggestedAmount: '{{amount}}으로 입력',
   stepProgress: '{{total}}단계 중 {{current}}단계: {{label}}',
   allStepsDone: '모든 단계 완료',

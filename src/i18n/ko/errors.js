@@ -6,7 +6,7 @@ export const errors = {
   SERVICE_UNAVAILABLE: '서비스가 잠시 멈췄어요. 조금 뒤에 다시 시도해 주세요.',
   RATE_LIMITED: '시도 횟수가 너무 많아요. 잠시 기다려 주세요.',
   UNAUTHORIZED: '다시 로그인해 주세요.',
-  INVALID_INPUT: '받을 수 없는 내용이 있어요. 입력한 내용을 확인해 주세요.',
+  INVALID_INPUT: '입력한 내용을 다시 확인해 주세요.',
   NOT_FOUND: '이미 삭제된 기록이에요.',
   INVALID_CODE: '인증번호가 틀렸거나 유효 시간이 지났어요.',
   HEALTH_DATA_CONSENT_REQUIRED: '가입하려면 건강정보 저장에 동의해 주세요.',

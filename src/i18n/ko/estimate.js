@@ -11,6 +11,7 @@ export const estimate = {
   sameFigure: '보험사 방식으로 계산해도 {{amount}}이에요',
   ratesChangedTitle: '기준표가 바뀌어 금액이 달라졌어요',
   ratesChangedText: '마지막으로 저장한 금액은 {{previous}}이고, 새 기준으로는 {{current}}이에요.',
+  ratesChangedAfterEdit: '아래 금액은 새 기준과 지금 입력한 내용으로 계산했어요.',
   saveWithNewRates: '새 기준으로 저장',
   seriousTitle: '실제 보상은 훨씬 클 수 있어요',
   seriousText: '1~11급은 후유장해나 간병비가 더해질 수 있어요. 손해사정사와 무료로 상담해 보세요.',

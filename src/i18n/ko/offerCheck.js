@@ -44,7 +44,7 @@ export const offerCheck = {
     noIncome: {
       title: '소득이 없으면 휴업손해 제외',
       reason: '무직자, 학생, 연금 생활자는 휴업손해가 없지만 주부는 받을 수 있어요.',
-      evidence: '준비할 자료: 소득 증빙. 주부라면 가족관계 서류를 준비하고 해당 없음을 켜세요.',
+      evidence: '준비할 자료: 소득 증빙. 주부라면 가족관계 서류를 준비하고 아래 스위치를 켜세요.',
     },
     daysOffBeyondHospital: {
       title: '입원한 날만 인정',

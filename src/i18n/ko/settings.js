@@ -12,11 +12,12 @@ export const settings = {
   signOutTitle: '로그아웃할까요?',
   signOutText: '이 휴대폰에서 기록을 지워요. 전송된 기록은 다시 로그인하면 볼 수 있어요.',
   signOutAnyway: '버리고 로그아웃',
-  unsyncedTitle_other: '아직 전송하지 않은 사고 {{count}}건이 있어요',
-  unsyncedText: '지금 로그아웃하면 사라져요. 남기려면 먼저 저장하고 인터넷에 연결해 주세요.',
+  unsyncedTitle: '이 휴대폰에만 있는 내용이 있어요',
+  unsyncedText:
+    '임시 저장한 기록과 쓰다 만 내용은 사라져요. 남기려면 인터넷에 연결해 입력을 마쳐 주세요.',
   deleteAccount: '계정 삭제',
   deleteTitle: '계정을 삭제할까요?',
-  deleteText: '아래 내용이 모든 기기에서 사라져요.',
+  deleteText: '아래 내용을 서버와 이 휴대폰에서 지워요.',
   deletedItems: [
     '로그인 계정, 이름, 연락처',
     '모든 사고, 부상·치료 내용, 계산 결과',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AccidentGuard } from '../../components/AccidentGuard';
 import { IconButton } from '../../components/IconButton';
+import { RequestList } from '../../components/requests/RequestList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -12,7 +13,6 @@ import { colors, sizes, spacing } from '../../styles/theme';
 import { EstimateTab } from './Estimate/EstimateTab';
 import { InjuryTab } from './Injury/InjuryTab';
 import { useInjuryForm } from './Injury/useInjuryForm';
-import { RequestsTab } from './RequestsTab';
 import { SimilarCasesTab } from './SimilarCases/SimilarCasesTab';
 
 const TABS = ['injury', 'estimate', 'cases', 'requests'];
@@ -28,7 +28,7 @@ function AccidentDetail({ accident, navigation, tab }) {
     if (hasDraft && tab !== 'injury') navigation.setParams({ tab: 'injury' });
   }, [hasDraft, tab, navigation]);
 
-  // Typed values are saved on the way out, so that the other tabs never show older amounts.
+  // Typed values are saved before a tab change, so that the other tabs never show older amounts.
   function selectTab(nextTab) {
     if (injuryForm.saveChanges()) navigation.setParams({ tab: nextTab });
   }
@@ -62,7 +62,7 @@ function AccidentDetail({ accident, navigation, tab }) {
       {tab === 'injury' && <InjuryTab accident={accident} injuryForm={injuryForm} />}
       {tab === 'estimate' && <EstimateTab accident={accident} onSelectTab={selectTab} />}
       {tab === 'cases' && <SimilarCasesTab accident={accident} onSelectTab={selectTab} />}
-      {tab === 'requests' && <RequestsTab accident={accident} />}
+      {tab === 'requests' && <RequestList accidentId={accident.id} />}
     </Screen>
   );
 }

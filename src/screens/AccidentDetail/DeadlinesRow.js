@@ -6,7 +6,8 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { useDeadlineText } from '../../hooks/useDeadlineText';
 
-export function DeadlinesRow({ accident }) {
+/** `beforeOpen` can return false to stay on the screen. */
+export function DeadlinesRow({ accident, beforeOpen = () => true }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const nextDeadlineText = useDeadlineText(findNextDeadline([accident]));
@@ -17,7 +18,9 @@ export function DeadlinesRow({ accident }) {
         tone="warning"
         title={t('claim.deadlinesTitle')}
         subtitle={nextDeadlineText ?? t('claim.allPassed')}
-        onPress={() => navigation.navigate('Deadlines', { accidentId: accident.id })}
+        onPress={() =>
+          beforeOpen() && navigation.navigate('Deadlines', { accidentId: accident.id })
+        }
       />
     </Card>
   );

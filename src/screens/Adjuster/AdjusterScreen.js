@@ -52,11 +52,10 @@ export function AdjusterScreen({ route }) {
     }),
   });
   const { control } = flow.form;
-  const isSent = flow.outcomes.some(({ request }) => request);
 
   const header = (
     <ScreenHeader title={t('adjuster.title')}>
-      {!isSent && <SearchAreaButton searchArea={searchArea} />}
+      {!flow.isSent && <SearchAreaButton searchArea={searchArea} />}
     </ScreenHeader>
   );
 

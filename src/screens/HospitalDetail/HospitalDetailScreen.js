@@ -1,15 +1,14 @@
-import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isBookable } from '../../../domain/booking';
 import { Button } from '../../components/Button';
+import { CallButton } from '../../components/CallButton';
 import { Footer } from '../../components/Footer';
 import { HospitalGuard } from '../../components/hospitals/HospitalGuard';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollBody } from '../../components/ScrollBody';
-import { useDeviceActions } from '../../hooks/useDeviceActions';
 import { MAX_BAR_FONT_SCALE, spacing } from '../../styles/theme';
 import { AddressCard } from './AddressCard';
 import { EmergencyRow } from './EmergencyRow';
@@ -18,7 +17,6 @@ import { WeeklyHoursCard } from './WeeklyHoursCard';
 
 function HospitalDetail({ hospital, distanceMeters, onBook }) {
   const { t } = useTranslation();
-  const { dialPhone } = useDeviceActions();
   const canBook = isBookable(hospital);
   return (
     <Screen header={<ScreenHeader title={t('hospitals.detailTitle')} />}>
@@ -33,12 +31,9 @@ function HospitalDetail({ hospital, distanceMeters, onBook }) {
         <Footer>
           <View style={styles.actions}>
             {hospital.phone && (
-              <Button
-                label={t('common.call')}
-                icon={Phone}
-                variant="secondary"
+              <CallButton
+                partner={hospital}
                 maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-                onPress={() => dialPhone(hospital.phone)}
                 style={canBook ? styles.callButton : styles.mainButton}
               />
             )}

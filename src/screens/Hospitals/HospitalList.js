@@ -33,7 +33,7 @@ function ListHeader({ search, searchArea }) {
   const { query, searchText, isFiltered } = search;
   const hasNoResults =
     query.isLoadingError || (query.data?.length === 0 && !query.isPlaceholderData);
-  // With nothing to narrow, the controls give their room to the next action.
+  // With no results to filter, the controls are hidden so that the next action is visible.
   if (hasNoResults && !isFiltered && searchText === '')
     return <SearchAreaNotice searchArea={searchArea} />;
 

@@ -21,7 +21,15 @@ const schema = z.object(
   ),
 );
 
-/** `amounts` follows the typing, with null for an empty or invalid field. Valid values save themselves. */
+/** Returns the fields whose text is a valid amount, or empty, which gives null. */
+function parseValidAmounts(values) {
+  const results = FIELDS.map((field) => [field, schema.shape[field].safeParse(values[field])]);
+  return Object.fromEntries(
+    results.filter(([, { success }]) => success).map(([field, { data }]) => [field, data]),
+  );
+}
+
+/** Saves each valid field shortly after it is typed. `amounts` has those values without the delay. */
 export function useOfferForm(accident) {
   const navigation = useNavigation();
   const { saveFields } = useAccidentActions();
@@ -29,21 +37,18 @@ export function useOfferForm(accident) {
     () => mapFields((field) => (accident[field] === null ? '' : formatNumber(accident[field]))),
     [accident],
   );
-  const { form, hasDraft, deleteDraft } = useFormDraft({
-    draftKey: `offerDraft:${accident.id}`,
-    schema,
-    savedValues,
-  });
-  const values = useWatch({ control: form.control });
+  const draftKey = `offerDraft:${accident.id}`;
+  const { form, hasDraft, deleteDraft } = useFormDraft({ draftKey, schema, savedValues });
+  const validAmounts = parseValidAmounts(useWatch({ control: form.control }));
 
   useEffect(() => {
     if (!hasDraft) return undefined;
 
     function saveAmounts() {
-      const { success, data } = schema.safeParse(values);
-      if (!success) return;
-      saveFields(accident.id, data);
-      deleteDraft();
+      const entries = Object.entries(validAmounts);
+      const isChanged = entries.some(([field, amount]) => amount !== accident[field]);
+      if (isChanged) saveFields(accident.id, validAmounts);
+      if (entries.length === FIELDS.length) deleteDraft();
     }
 
     const timer = setTimeout(saveAmounts, AUTOSAVE_DELAY_MS);
@@ -54,6 +59,6 @@ export function useOfferForm(accident) {
     };
   });
 
-  const amounts = mapFields((field) => schema.shape[field].safeParse(values[field]).data ?? null);
+  const amounts = { ...mapFields((field) => accident[field]), ...validAmounts };
   return { control: form.control, amounts };
 }

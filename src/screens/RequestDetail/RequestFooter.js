@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
+import { CallButton } from '../../components/CallButton';
 import { Footer } from '../../components/Footer';
 import { CancelRequestSheet } from '../../components/requests/CancelRequestSheet';
 import {
   CalendarButton,
-  CallButton,
   hasAppointment,
   RequestElsewhereButton,
 } from '../../components/requests/RequestActions';

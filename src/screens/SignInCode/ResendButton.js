@@ -24,7 +24,7 @@ function useCountdown(durationSeconds) {
   };
 }
 
-export function ResendButton({ contact }) {
+export function ResendButton({ contact, onResent }) {
   const { t } = useTranslation();
   const showToast = useToast();
   const requestCode = useRequestCodeMutation();
@@ -34,6 +34,7 @@ export function ResendButton({ contact }) {
     requestCode.mutate(contact, {
       onSuccess() {
         restartCountdown();
+        onResent();
         showToast(t('signIn.codeResent'));
       },
     });

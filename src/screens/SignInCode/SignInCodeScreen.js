@@ -47,7 +47,10 @@ export function SignInCodeScreen({ navigation, route }) {
   }
 
   function changeCode(text) {
-    const nextCode = extractCode(text);
+    // A whole code that is pasted or autofilled after a wrong one replaces it.
+    const isAppendedCode =
+      text.startsWith(code) && text.length >= code.length + SIGN_IN_CODE_LENGTH;
+    const nextCode = extractCode(isAppendedCode ? text.slice(code.length) : text);
     if (nextCode === code) return;
     setCode(nextCode);
     submitCode(nextCode);
@@ -77,7 +80,7 @@ export function SignInCodeScreen({ navigation, route }) {
             <HealthDataConsent isChecked={healthDataConsent} onChange={setHealthDataConsent} />
           )}
         </Card>
-        <ResendButton contact={contact} />
+        <ResendButton contact={contact} onResent={() => setCode('')} />
         <Button
           label={t('signIn.changeContact')}
           variant="text"

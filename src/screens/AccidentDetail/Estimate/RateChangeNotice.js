@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { calculateEstimate } from '../../../../domain/estimate';
+import { areEstimateInputsEqual, calculateEstimate } from '../../../../domain/estimate';
 import { Notice } from '../../../components/Notice';
 import { useAccidentActions } from '../../../hooks/useAccidents';
 import { useFormat } from '../../../hooks/useFormat';
@@ -15,10 +15,14 @@ export function RateChangeNotice({ accident, rateTable }) {
   const { total } = calculateEstimate({ ...latestEstimate.inputs, rateTable });
   if (total === latestEstimate.total) return null;
 
+  // After an edit, neither amount is the one on screen.
+  const textKey = areEstimateInputsEqual(latestEstimate.inputs, accident)
+    ? 'estimate.ratesChangedText'
+    : 'estimate.ratesChangedAfterEdit';
   return (
     <Notice
       title={t('estimate.ratesChangedTitle')}
-      text={t('estimate.ratesChangedText', {
+      text={t(textKey, {
         previous: formatWon(latestEstimate.total),
         current: formatWon(total),
       })}

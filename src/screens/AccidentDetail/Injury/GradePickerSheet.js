@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { searchDiagnoses } from '../../../../domain/diagnosisSearch';
+import { searchWhileComposing } from '../../../../domain/text';
 import { Badge } from '../../../components/Badge';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
@@ -18,7 +19,7 @@ export function GradePickerSheet({ grade, onSelect, onClose }) {
   const { t } = useTranslation();
   const { language } = useFormat();
   const [query, setQuery] = useState('');
-  const diagnoses = searchDiagnoses(query);
+  const diagnoses = searchWhileComposing(searchDiagnoses, query);
   const isBrowsing = query.trim() === '';
   const guide = <Footnote>{t('injury.gradeGuide')}</Footnote>;
 

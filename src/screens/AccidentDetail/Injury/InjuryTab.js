@@ -81,7 +81,7 @@ export function InjuryTab({ accident, injuryForm }) {
           />
         </FormCard>
         <Button label={t('common.save')} variant="secondary" onPress={saveInjury} />
-        <DeadlinesRow accident={accident} />
+        <DeadlinesRow accident={accident} beforeOpen={saveChanges} />
       </ScrollBody>
       <RunningTotal control={form.control} faultPct={accident.faultPct} onEstimate={saveEstimate} />
     </>

@@ -73,7 +73,7 @@ function NotEnoughCases({ accidentId, onOpenWhatIf }) {
     >
       {onOpenWhatIf && <Button label={t('cases.tryOtherCriteria')} onPress={onOpenWhatIf} />}
       <Button
-        label={t('cases.askAdjuster')}
+        label={t('estimate.askAdjuster')}
         variant="secondary"
         onPress={() => navigation.navigate('Adjuster', { accidentId })}
       />

@@ -41,7 +41,7 @@ function UserRow({ comparison: { summary, sampleCount, criteria }, userTotal }) 
   const differenceKey = difference > 0 ? 'cases.aboveMedian' : 'cases.belowMedian';
   return (
     <LegendRow color={BAR_COLORS.user} label={t('cases.yourEstimate')} value={formatWon(userTotal)}>
-      <View style={styles.verdict}>
+      <View style={styles.rankSummary}>
         {rank && <AppText variant="heading">{t(`cases.rank.${rank.type}`, rank)}</AppText>}
         <SecondaryText>
           {difference === 0
@@ -101,5 +101,5 @@ const styles = StyleSheet.create({
   label: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   swatch: { width: sizes.marker, height: sizes.marker, borderRadius: radii.small },
   value: { flexShrink: 1 },
-  verdict: { width: '100%', marginTop: spacing.xs },
+  rankSummary: { width: '100%', marginTop: spacing.xs },
 });
