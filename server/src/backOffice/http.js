@@ -59,7 +59,6 @@ export function readQuery(context, schemas) {
   );
 }
 
-export { idSchema };
 export const numericCursorSchema = z
   .string()
   .regex(/^\d{1,9}$/)

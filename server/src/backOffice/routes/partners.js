@@ -5,10 +5,11 @@ import { PARTNER_TYPES } from '@jemok/domain/sharedFields.js';
 import { Hono } from 'hono';
 import { z } from 'zod';
 import { requireFound } from '../../errors.js';
+import { idSchema } from '../../schemas/common.js';
 import { savePartner, setPartnerActive } from '../../services/partnerDirectory.js';
 import { formatPartnerFields, PARTNER_FIELDS } from '../../services/partnerFields.js';
 import { addStaff } from '../../services/staffAccounts.js';
-import { idSchema, readForm, readId, readQuery, redirectTo, renderView } from '../http.js';
+import { readForm, readId, readQuery, redirectTo, renderView } from '../http.js';
 import { renderPartnerListPage } from '../views/partnerListPage.js';
 import { renderNewPartnerPage, renderPartnerPage } from '../views/partnerPage.js';
 

@@ -3,6 +3,7 @@ import { PARTNER_TYPE_BY_REQUEST_TYPE, REQUEST_TYPES } from '@jemok/domain/share
 import { Hono } from 'hono';
 import { z } from 'zod';
 import { requireFound } from '../../errors.js';
+import { idSchema } from '../../schemas/common.js';
 import {
   answerRequest,
   assignRequest,
@@ -10,7 +11,6 @@ import {
   requireAccess,
 } from '../../services/requestHandling.js';
 import {
-  idSchema,
   numericCursorSchema,
   readForm,
   readId,
