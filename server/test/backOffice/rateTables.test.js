@@ -43,6 +43,11 @@ test('an earlier version stays in the history with its own amounts', async () =>
   expect((await operator.get('/rate-tables?version=2026-01')).text).toContain('₩3,284,525');
 });
 
+test('a large change is offered a confirmation', async () => {
+  const { html } = await submitRates('preview', { perVisitAllowance: '80,000' });
+  expect(html).toContain('type="checkbox" name="isLargeChangeConfirmed"');
+});
+
 test('a large change is published once it is confirmed', async () => {
   await submitRates('publish', { perVisitAllowance: '80,000', isLargeChangeConfirmed: 'Y' });
   expect((await server.repositories.rateTables.findCurrent()).perVisitAllowance).toBe(80_000);

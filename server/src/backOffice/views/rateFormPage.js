@@ -4,6 +4,7 @@ import { createPath } from '../paths.js';
 import { renderCard, renderHint } from './components.js';
 import {
   createForm,
+  renderCheckbox,
   renderErrorSummary,
   renderForm,
   renderInput,
@@ -22,6 +23,14 @@ function renderRateInput(form, name) {
   return renderInput(form, { name, label: getRateLabel(form, name), ...properties });
 }
 
+function renderLargeChangeCheckbox(form) {
+  const name = 'isLargeChangeConfirmed';
+  const isNeeded = form.values[name] || form.problems.some(({ code }) => code === 'LARGE_CHANGE');
+  return (
+    isNeeded && renderCheckbox(form, { name, label: form.texts.rateTables.confirmLargeChange })
+  );
+}
+
 function renderPublicationCard(form) {
   const { rateTables, rateFields } = form.texts;
   const attributes = { required: true };
@@ -38,6 +47,7 @@ function renderPublicationCard(form) {
       hint: rateTables.sourceHint,
       attributes,
     }),
+    renderLargeChangeCheckbox(form),
     renderSubmit(rateTables.preview, { intent: 'preview' }),
   ]);
 }
