@@ -13,7 +13,13 @@ const SHORT_ENGLISH_PROVINCE_NAMES = {
   47: 'Gyeongbuk',
   48: 'Gyeongnam',
 };
-const FORMER_PROVINCE_NAMES = { 12: '전라남도 광주광역시', 51: '강원도', 52: '전라북도' };
+// 광주시 is absent: it is also a city in Gyeonggi.
+const FORMER_PROVINCE_NAMES = {
+  12: ['광주광역시', '광주', '전라남도', '전남'],
+  50: ['제주도'],
+  51: ['강원도'],
+  52: ['전라북도'],
+};
 
 // The capital area, the other metropolitan cities, then the provinces from north to south.
 const PROVINCE_DISPLAY_ORDER = [11, 41, 28, 26, 27, 30, 31, 36, 51, 43, 44, 52, 12, 47, 48, 50];
@@ -51,6 +57,18 @@ export function getShortProvinceName(province, language) {
   return SHORT_PROVINCE_NAMES[province.code] ?? province.nameKo.slice(0, 2);
 }
 
+/** Lists the official, short and former Korean names of `province`. */
+export function listProvinceNames(province) {
+  const shortName = getShortProvinceName(province, 'ko');
+  const cityNames = province.nameKo.endsWith('시') ? [`${shortName}시`] : [];
+  return [
+    province.nameKo,
+    shortName,
+    ...cityNames,
+    ...(FORMER_PROVINCE_NAMES[province.code] ?? []),
+  ];
+}
+
 /** The name of a province or a district on its own. */
 export function getRegionName({ nameKo, nameEn }, language) {
   return language === 'ko' ? nameKo : nameEn;
@@ -78,13 +96,9 @@ export function formatRegion(code, language) {
 }
 
 function getSearchText({ province, district }) {
-  const shortName = getShortProvinceName(province, 'ko');
   return [
-    province.nameKo,
+    ...listProvinceNames(province),
     province.nameEn,
-    FORMER_PROVINCE_NAMES[province.code],
-    `${shortName}시`,
-    shortName,
     getShortProvinceName(province, 'en'),
     district?.nameKo,
     district?.nameEn,

@@ -3,21 +3,22 @@ import { createTextSchema } from '@jemok/domain/fieldSchemas.js';
 import { MAX_NOTE_LENGTH, MAX_PHONE_LENGTH } from '@jemok/domain/limits.js';
 import { WEEKDAYS } from '@jemok/domain/openingHours.js';
 import { findRegion } from '@jemok/domain/regionLookup.js';
-import { findRegionCodeByAddress } from './addressRegion.js';
+import { findRegionCodeByName } from './addressRegion.js';
 
 const MAX_FIELD_LENGTH = 300;
 
 const TYPES_BY_NAME = createLookup([
   ['hospital', ['hospital', '병원']],
-  ['adjuster', ['adjuster', '손해사정사']],
-  ['repair', ['repair', '정비소']],
-  ['rental', ['rental', '렌터카']],
+  ['adjuster', ['adjuster', 'loss adjuster', '손해사정사']],
+  ['repair', ['repair', 'repair shop', '정비소']],
+  ['rental', ['rental', 'rental desk', '렌터카', '렌터카 업체']],
 ]);
 const BOOLEANS_BY_NAME = createLookup([
   [true, ['y', 'yes', 'true', 't', 'o', '○', '1', '예']],
   [false, ['n', 'no', 'false', 'f', 'x', '×', '0', '아니오', '아니요', '']],
 ]);
 const CLOSED_DAY_NAMES = ['', '-', 'closed', '휴무', '휴진'];
+const ALL_DAY_NAMES = ['24시간', '24 시간', '24h', '24 hours'];
 
 const DAY_HOURS_PATTERN = /^(\d{1,2}:[0-5]\d) ?[-~–—∼] ?(\d{1,2}:[0-5]\d)$/;
 const DECIMAL_PATTERN = /^[+-]?\d+(?:[.,]\d+)?(?:e[+-]?\d{1,2})?$/;
@@ -50,7 +51,7 @@ function parseRegion(text) {
   if (text === '') return null;
   // A spreadsheet may format a code as a number: 26,140 or 26140.0.
   const code = text.replace(/[.,]0{1,2}$|[., ]/g, '');
-  return findRegion(code)?.code ?? findRegionCodeByAddress(text) ?? undefined;
+  return findRegion(code)?.code ?? findRegionCodeByName(text);
 }
 
 function parseCoordinate(text) {
@@ -60,9 +61,12 @@ function parseCoordinate(text) {
 
 function parseDayHours(text) {
   if (CLOSED_DAY_NAMES.includes(text)) return null;
+  if (ALL_DAY_NAMES.includes(text)) return { open: '00:00', close: '24:00' };
   const match = DAY_HOURS_PATTERN.exec(text);
   if (!match) return undefined;
   const [open, close] = match.slice(1).map((time) => time.padStart('HH:mm'.length, '0'));
+  // 00:00-00:00 stays refused: people write it both for all day and for closed.
+  if (close === '00:00' && open > close && open < '24:00') return { open, close: '24:00' };
   return open < close && close <= '24:00' ? { open, close } : undefined;
 }
 

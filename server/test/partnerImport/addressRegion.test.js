@@ -1,7 +1,7 @@
 import { formatRegion } from '@jemok/domain/regionLookup.js';
 import { PROVINCES } from '@jemok/domain/regions.js';
 import { expect, test } from 'vitest';
-import { findRegionCodeByAddress } from '../../src/services/addressRegion.js';
+import { findRegionCodeByAddress, findRegionCodeByName } from '../../src/services/addressRegion.js';
 
 test('every current district is found by its official address', () => {
   for (const province of PROVINCES) {
@@ -14,6 +14,9 @@ test('every current district is found by its official address', () => {
 
 test.each([
   ['서울 마포구 양화로 1', '서울 마포구'],
+  ['서울 마포 월드컵로 1', '서울 마포구'],
+  ['서울 마포대로 1', '서울특별시'],
+  ['경기 분당구 판교로 1', '경기 성남시'],
   ['서울시 중구 세종대로 1', '서울 중구'],
   ['(04524) 서울특별시 중구 세종대로 1', '서울 중구'],
   ['경기도 성남시분당구 판교로 1', '경기 성남시'],
@@ -37,4 +40,18 @@ test.each(['중구', '동구', '서구'])(
 
 test.each(['', '중구 세종대로 1', '광주시 중앙로 1'])('"%s" names no province', (address) => {
   expect(findRegionCodeByAddress(address)).toBeNull();
+});
+
+test.each([
+  ['서울', '서울특별시'],
+  ['서울 마포', '서울 마포구'],
+  ['경기 성남', '경기 성남시'],
+  ['경기 분당구', '경기 성남시'],
+  ['인천 서구', '인천광역시'],
+])('the region name %s means %s', (name, expectedRegion) => {
+  expect(formatRegion(findRegionCodeByName(name), 'ko')).toBe(expectedRegion);
+});
+
+test.each(['서울 마표구', '서울 분당구', '마포구'])('%s is not a region name', (name) => {
+  expect(findRegionCodeByName(name)).toBeUndefined();
 });
