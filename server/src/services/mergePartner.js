@@ -31,12 +31,32 @@ function findCoordinateProblem({ lat, lng }) {
   return { field: 'lat', code, value: `${lat}, ${lng}` };
 }
 
-function listProblems(partner) {
+/** A province agrees with each of its districts, whose codes start with its own. */
+function findRegionConflict({ region, address }) {
+  const addressRegion = findRegionCodeByAddress(address);
+  if (!addressRegion || region.startsWith(addressRegion) || addressRegion.startsWith(region)) {
+    return null;
+  }
+  return { field: 'region', code: 'REGION_CONFLICT', region, addressRegion };
+}
+
+/** Without stored hours to supply them, the weekdays that `values` lacks would become closed. */
+function findPartialWeekProblem(basePartner, values) {
+  const missingWeekdays = WEEKDAYS.filter((weekday) => !(weekday in values));
+  const setsHours = WEEKDAYS.some((weekday) => values[weekday]);
+  if (basePartner.weeklyHours || !setsHours || missingWeekdays.length === 0) return null;
+  return { field: 'weeklyHours', code: 'PARTIAL_WEEK', missingWeekdays };
+}
+
+function listProblems(partner, basePartner, values) {
+  const hasMoved = ['address', 'region'].some((field) => partner[field] !== basePartner[field]);
   return [
     !partner.type && { field: 'type', code: 'REQUIRED' },
     !partner.name && { field: 'name', code: 'REQUIRED' },
     !partner.region && { field: 'address', code: 'REGION_REQUIRED', value: partner.address },
+    hasMoved && findRegionConflict(partner),
     findCoordinateProblem(partner),
+    findPartialWeekProblem(basePartner, values),
   ].filter(Boolean);
 }
 
@@ -53,7 +73,7 @@ export function mergePartner(basePartner, values) {
   const partner = pickValues(PARTNER_FIELDS.filter((field) => !WEEKDAYS.includes(field)));
   partner.region ??= findRegionCodeByAddress(partner.address);
   partner.weeklyHours = WEEKDAYS.some(getValue) ? pickValues(WEEKDAYS) : null;
-  return { partner, problems: listProblems(partner) };
+  return { partner, problems: listProblems(partner, basePartner, values) };
 }
 
 /** @returns {{ field: string, before: unknown, after: unknown }[]} */

@@ -56,6 +56,22 @@ test('a refused form names the problem and keeps what was typed', async () => {
   expect(page.html).toContain('value="가온정형외과의원"');
 });
 
+test('an address edited into another province names its conflict with the region', async () => {
+  const [{ id }] = await server.seedPartners([{ region: '11440' }]);
+  const fields = createTemplateRow({ region: '11440', address: '부산광역시 서구 누리로 26' });
+  expect((await operator.post(`/partners/${id}`, fields)).text).toContain(
+    'The region is Seoul · Mapo-gu, but the address is in Busan · Seo-gu',
+  );
+});
+
+test.each([
+  ['11', '서울특별시 마포구 가온로 1'],
+  ['28290', '인천광역시 서구 가온로 1'],
+])('the region %s agrees with the address %s', async (region, address) => {
+  const page = await operator.post('/partners/new', createTemplateRow({ region, address }));
+  expect(page.status).toBe(303);
+});
+
 test("another partner's external ID is refused", async () => {
   await server.seedPartners([{ externalId: 'h-1' }]);
   const page = await operator.post('/partners/new', createTemplateRow());

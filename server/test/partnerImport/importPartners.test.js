@@ -55,10 +55,17 @@ describe('a dry run', () => {
     [{ lat: 35.68, lng: 139.69 }, 'outside Korea'],
     [{ lng: '' }, 'Give both latitude and longitude'],
     [{ address: '가온로 1' }, 'an address that starts with the province'],
+    [{ region: '서울 강남구' }, 'but the address is in Seoul · Mapo-gu'],
     [{ inpatient: 'may\0be' }, 'a character that can’t be saved'],
   ])('names the row and the reason for %j', async (overrides, reason) => {
     const { text } = await previewRows([createTemplateRow(overrides)]);
     expect(text).toMatch(new RegExp(`Row 2 .*${reason}`));
+  });
+
+  test('refuses only some weekdays for a partner whose hours are unknown', async () => {
+    await server.seedPartners([{ externalId: 'h-1', weeklyHours: null }]);
+    const { text } = await previewRows([{ externalId: 'h-1', sat: '09:00-13:00' }]);
+    expect(text).toMatch(/Row 2 .*Add columns for mon, tue, wed, thu, fri, sun/);
   });
 
   test('names a template column that it does not know', async () => {

@@ -1,4 +1,5 @@
 import { formatNumber } from '@jemok/domain/money.js';
+import { formatRegion } from '@jemok/domain/regionLookup.js';
 
 export const en = {
   brand: 'Jemok back office',
@@ -362,12 +363,18 @@ export const en = {
     EXTRA_CELLS: () => 'The row has more cells than the header. Put values with commas in quotes.',
     SPREADSHEET_NUMBER: () =>
       'A spreadsheet turned this into a number and lost digits. Format the column as text.',
+    SPREADSHEET_ERROR: () =>
+      'The cell holds a formula error such as #N/A. Replace it with a value.',
     INVALID_TYPE: () => 'Use hospital, adjuster, repair or rental.',
     INVALID_BOOLEAN: () => 'Use Y or N.',
     INVALID_PHONE: () => 'Enter a phone number such as 02-123-4567.',
     INVALID_HOURS: () => 'Write hours as 09:00-18:00, closing after opening.',
     UNKNOWN_REGION: () => 'No such region. Use a region code, or a province and district.',
     REGION_REQUIRED: () => 'Give a region, or an address that starts with the province.',
+    REGION_CONFLICT: ({ region, addressRegion }) =>
+      `The region is ${formatRegion(region, 'en')}, but the address is in ${formatRegion(addressRegion, 'en')}. Change one of them.`,
+    PARTIAL_WEEK: ({ missingWeekdays }) =>
+      `No hours are stored, so the missing days would become closed. Add columns for ${missingWeekdays.join(', ')}, empty when closed.`,
     INVALID_COORDINATE: () => 'Enter decimal degrees, such as 37.5665.',
     COORDINATE_MISSING: () => 'Give both latitude and longitude, or neither.',
     COORDINATES_SWAPPED: () => 'Latitude and longitude are swapped.',

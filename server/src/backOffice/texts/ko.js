@@ -1,4 +1,5 @@
 import { formatNumber } from '@jemok/domain/money.js';
+import { formatRegion } from '@jemok/domain/regionLookup.js';
 
 export const ko = {
   brand: '제몫 백오피스',
@@ -351,12 +352,17 @@ export const ko = {
     EXTRA_CELLS: () => '머리글보다 칸이 많아요. 쉼표가 든 값은 큰따옴표로 감싸 주세요.',
     SPREADSHEET_NUMBER: () =>
       '엑셀이 숫자로 바꾸면서 자릿수가 사라졌어요. 열 서식을 텍스트로 바꿔 주세요.',
+    SPREADSHEET_ERROR: () => '#N/A 같은 수식 오류가 든 칸이에요. 올바른 값으로 고쳐 주세요.',
     INVALID_TYPE: () => 'hospital, adjuster, repair, rental 중 하나로 적어 주세요.',
     INVALID_BOOLEAN: () => 'Y 또는 N으로 적어 주세요.',
     INVALID_PHONE: () => '02-123-4567처럼 입력해 주세요.',
     INVALID_HOURS: () => '09:00-18:00처럼 적어 주세요. 닫는 시간은 여는 시간보다 늦어야 해요.',
     UNKNOWN_REGION: () => '찾을 수 없는 지역이에요. 지역 코드나 시·도와 시·군·구를 적어 주세요.',
     REGION_REQUIRED: () => '지역을 정하거나 시·도로 시작하는 주소를 입력해 주세요.',
+    REGION_CONFLICT: ({ region, addressRegion }) =>
+      `지역(${formatRegion(region, 'ko')})과 주소(${formatRegion(addressRegion, 'ko')})가 서로 달라요. 둘 중 하나를 고쳐 주세요.`,
+    PARTIAL_WEEK: ({ missingWeekdays }) =>
+      `저장된 운영 시간이 없어서 빠진 요일이 쉬는 날이 돼요. ${missingWeekdays.join(', ')} 열도 넣고, 쉬는 날은 비워 주세요.`,
     INVALID_COORDINATE: () => '37.5665처럼 소수로 입력해 주세요.',
     COORDINATE_MISSING: () => '위도와 경도를 모두 입력하거나 모두 비워 주세요.',
     COORDINATES_SWAPPED: () => '위도와 경도가 서로 바뀌었어요.',
