@@ -61,12 +61,21 @@ export function parseHeader(cells) {
   return { format, fields, ignoredColumns: ignoredColumns.map(quoteCell) };
 }
 
+function omitEmptyValues(values) {
+  const hasCoordinate = Boolean(values.lat ?? values.lng);
+  // Half of a position stays, so that it is refused instead of paired with the stored half.
+  const isKept = ([field, value]) => value || (hasCoordinate && ['lat', 'lng'].includes(field));
+  return Object.fromEntries(Object.entries(values).filter(isKept));
+}
+
 /** Applies what is particular to HIRA's file to a mapped row. */
 export function adaptHiraRow(row, { institutionType = '', acceptsAutoInsurance }) {
   return {
     ...row,
-    // Its region codes are its own, so the address decides the region.
-    values: 'address' in row.values ? { ...row.values, region: null } : row.values,
+    // An empty cell means that HIRA lacks the value, which an operator may have supplied.
+    values: omitEmptyValues(row.values),
+    // Its region codes are its own, so a new address decides the region.
+    isRegionFromAddress: true,
     defaults: {
       type: 'hospital',
       acceptsAutoInsurance,
