@@ -1,8 +1,10 @@
 import { describe, expect, test } from 'vitest';
+import { TEXTS } from '../../src/backOffice/texts/index.js';
 import { parseHeader } from '../../src/services/partnerImport/fileFormats.js';
 import { MAX_ROW_COUNT } from '../../src/services/partnerImport/fileRules.js';
 import { createRowMapper } from '../../src/services/partnerImport/mapRows.js';
 import { readTable } from '../../src/services/partnerImport/readTable.js';
+import { setErrorCell } from '../support/errorCells.js';
 import {
   createCsv,
   createHiraRow,
@@ -86,6 +88,24 @@ test.each(['26140', '26,140', '26140.0', '부산 서구'])('the region %j is 261
   ]);
 });
 
+test.each([
+  ['09:00-00:00', { open: '09:00', close: '24:00' }],
+  ['24시간', { open: '00:00', close: '24:00' }],
+])('the hours %s are %j', async (mon, expectedHours) => {
+  expect(await readValues(createCsv([createTemplateRow({ mon })]))).toMatchObject([
+    { mon: expectedHours },
+  ]);
+});
+
+test.each(Object.values(TEXTS).flatMap(({ partnerTypes }) => Object.entries(partnerTypes)))(
+  "the type %s can be written as the back office's label %s",
+  async (type, label) => {
+    expect(await readValues(createCsv([createTemplateRow({ type: label })]))).toMatchObject([
+      { type },
+    ]);
+  },
+);
+
 test('row numbers count title and empty rows, as a spreadsheet does', async () => {
   const rows = await readRows('Title\n\nexternalId,name\na,"two\nlines"\n\nb,Second');
   expect(rows.map(({ rowNumber }) => rowNumber)).toEqual([4, 6]);
@@ -150,15 +170,25 @@ describe('a row is refused', () => {
     ['type', 'pharmacy', 'INVALID_TYPE'],
     ['name', 'a\0b', 'INVALID_CHARACTER'],
     ['region', '99999', 'UNKNOWN_REGION'],
+    ['region', '서울 마표구', 'UNKNOWN_REGION'],
+    ['address', '#REF!', 'SPREADSHEET_ERROR'],
     ['lat', '37°33′', 'INVALID_COORDINATE'],
     ['phone', '1012345678', 'SPREADSHEET_NUMBER'],
     ['phone', 'ask the desk', 'INVALID_PHONE'],
     ['inpatient', 'maybe', 'INVALID_BOOLEAN'],
     ['mon', '18:00-09:00', 'INVALID_HOURS'],
+    ['mon', '00:00-00:00', 'INVALID_HOURS'],
     ['mon', '09:00-25:00', 'INVALID_HOURS'],
   ])('when %s is %j', async (field, value, code) => {
     const [{ problems }] = await readRows(createCsv([createTemplateRow({ [field]: value })]));
     expect(problems).toMatchObject([{ field, code }]);
+  });
+
+  test("when a workbook's cell holds a formula error", async () => {
+    const sheet = createSheetData([{ externalId: 'h-1', phone: '02-000-0001' }]);
+    const workbook = setErrorCell(await createWorkbook([['안내']], sheet), 2, 'B2');
+    const [{ problems }] = await readRows(workbook, { fileName: 'partners.xlsx' });
+    expect(problems).toEqual([{ field: 'phone', code: 'SPREADSHEET_ERROR' }]);
   });
 
   test('when an earlier row has its externalId', async () => {

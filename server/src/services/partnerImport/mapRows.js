@@ -3,6 +3,15 @@ import { PARTNER_FIELD_SCHEMAS } from '../partnerFields.js';
 import { adaptHiraRow } from './fileFormats.js';
 import { quoteCell } from './fileRules.js';
 
+// What a spreadsheet shows for a failed formula, and writes to a CSV file.
+const FORMULA_ERROR_PATTERN = /^#(?:N\/A|NAME\?|(?:DIV\/0|NULL|NUM|REF|VALUE|SPILL|CALC)!)$/;
+
+function listFormulaErrors(texts) {
+  return Object.keys(PARTNER_FIELD_SCHEMAS)
+    .filter((field) => FORMULA_ERROR_PATTERN.test(texts[field]))
+    .map((field) => ({ field, code: 'SPREADSHEET_ERROR' }));
+}
+
 function getTextsByField(fields, cells) {
   return Object.fromEntries(
     fields.flatMap((field, index) => (field ? [[field, cells[index] ?? '']] : [])),
@@ -33,6 +42,9 @@ export function createRowMapper({ format, fields }, { acceptsAutoInsurance }) {
     if (hasExtraCells) {
       return { rowNumber, values, defaults: {}, problems: [{ code: 'EXTRA_CELLS' }] };
     }
+    const formulaErrors = listFormulaErrors(texts);
+    if (formulaErrors.length > 0)
+      return { rowNumber, values, defaults: {}, problems: formulaErrors };
 
     const row = {
       rowNumber,

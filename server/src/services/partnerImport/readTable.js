@@ -2,9 +2,9 @@ import { isAscii, isUtf8 } from 'node:buffer';
 import { TextDecoder } from '@exodus/bytes/encoding.js';
 import Papa from 'papaparse';
 import readExcelFile from 'read-excel-file/node';
-import { countWorkbookRows } from './countWorkbookRows.js';
 import { detectFormat } from './fileFormats.js';
 import { ENCODINGS, ImportFileError, MAX_ROW_COUNT } from './fileRules.js';
+import { scanWorkbook } from './scanWorkbook.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 /** The header must be among the first non-empty rows; whatever precedes it is a title. */
@@ -75,14 +75,26 @@ function refuseUnreadableFile() {
   throw new ImportFileError({ code: 'UNREADABLE_FILE' });
 }
 
+/** Writes the error text that a CSV file would hold, so that the cell does not read as empty. */
+function markErrorCells(grid, { errorCells }) {
+  for (const { rowIndex, columnIndex } of errorCells) {
+    grid[rowIndex] ??= [];
+    grid[rowIndex][columnIndex] = '#N/A';
+  }
+  return grid;
+}
+
 async function readWorkbookRows(bytes) {
-  // readExcelFile has no row limit: it would parse the whole workbook, or exhaust the heap.
-  const rowCount = await countWorkbookRows(bytes, MAX_SHEET_ROW_COUNT).catch(refuseUnreadableFile);
-  if (rowCount > MAX_SHEET_ROW_COUNT) throw new ImportFileError({ code: 'TOO_MANY_ROWS' });
+  const scans = await scanWorkbook(bytes, MAX_SHEET_ROW_COUNT).catch(refuseUnreadableFile);
+  if (scans.some(({ rowCount }) => rowCount > MAX_SHEET_ROW_COUNT)) {
+    throw new ImportFileError({ code: 'TOO_MANY_ROWS' });
+  }
 
   const sheets = await readExcelFile(bytes).catch(refuseUnreadableFile);
   const tables = sheets
-    .map(({ data }) => createRows(data))
+    // A chart's tab has no data, and no scan.
+    .filter(({ data }) => data)
+    .map(({ data }, index) => createRows(markErrorCells(data, scans[index])))
     .filter((rows) => findHeaderIndex(rows) !== -1);
   if (tables.length > 1) throw new ImportFileError({ code: 'SEVERAL_SHEETS' });
   return tables[0] ?? [];
