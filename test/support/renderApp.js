@@ -9,10 +9,16 @@ import { startBackend } from './startBackend';
 
 const { fetch: nodeFetch } = global.nodeGlobals;
 
-/** The app's fetch. It fails while the device is offline, and never settles once the app closes. */
+/**
+ * The app's fetch. It fails while the device is offline. Once the app closes it hangs, as in a killed
+ * process, until the end of the test lets the app's timeout timers clear.
+ */
 function createAppFetch(device, launch) {
-  function waitWhileClosed() {
-    return launch.isClosed ? new Promise(() => {}) : undefined;
+  const testEnd = new Promise((resolve) => addCleanup(resolve));
+  async function waitWhileClosed() {
+    if (!launch.isClosed) return;
+    await testEnd;
+    throw new TypeError('The app is closed');
   }
   return async (...parameters) => {
     await waitWhileClosed();
