@@ -1,25 +1,26 @@
 import { getProvinceCode } from '@jemok/domain/regionLookup.js';
 import { normalizeSearchText } from '@jemok/domain/text.js';
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, count, eq, isNotNull, sql } from 'drizzle-orm';
 import { partners } from '../db/schema/partners.js';
 import { EARTH_RADIUS_METERS, getBoundingBox } from '../geometry.js';
 import { getFirstRow, omitColumns } from './queryHelpers.js';
 
-export const partnerColumns = omitColumns(partners, ['searchText', 'searchCharacters']);
+export const partnerColumns = omitColumns(partners, ['searchSuffixes']);
 
 const position = sql`point(${partners.lng}, ${partners.lat})`;
 // Code point order, which is 가나다 order for Hangul whatever the database's locale.
 export const nameOrder = sql`${partners.name} collate "C"`;
 
-/** Every word must occur in the name or a department. The array test lets an index apply. */
+/** A quoted tsquery term, in which no character is an operator. */
+function toPrefixTerm(word) {
+  return `'${word.replace(/['\\]/g, '$&$&')}':*`;
+}
+
+/** Every word must occur in the name or a department. */
 export function matchesSearchQuery(searchQuery) {
   const words = searchQuery.split(/\s+/).map(normalizeSearchText).filter(Boolean);
-  return and(
-    ...words.map(
-      (word) => sql`${partners.searchCharacters} @> string_to_array(${word}, null)
-        and strpos(${partners.searchText}, ${word}) > 0`,
-    ),
-  );
+  if (words.length === 0) return undefined;
+  return sql`${partners.searchSuffixes} @@ ${words.map(toPrefixTerm).join(' & ')}::tsquery`;
 }
 
 function matchesFilter({ type, inpatient, outpatient, searchQuery = '' }) {
@@ -62,8 +63,8 @@ export function createPartnerRepository(database) {
     .prepare('find_partner');
 
   /**
-   * Returns a radius that holds the nearest `partnerCount` matches, or null when there is none. The
-   * index orders by planar distance in degrees, which is not the true order; but any
+   * Returns a radius that holds the nearest `partnerCount` matches, or null when there are fewer.
+   * The index orders by planar distance in degrees, which is not the true order; but any
    * `partnerCount` matches bound the radius.
    */
   async function findSearchRadius(origin, filter, partnerCount) {
@@ -74,8 +75,10 @@ export function createPartnerRepository(database) {
       .orderBy(sql`${position} <-> point(${origin.lng}, ${origin.lat})`)
       .limit(partnerCount)
       .as('candidates');
-    const [{ radius }] = await database.select({ radius: sql`max(distance)` }).from(candidates);
-    return radius;
+    const [{ radius, candidateCount }] = await database
+      .select({ radius: sql`max(distance)`, candidateCount: count() })
+      .from(candidates);
+    return candidateCount === partnerCount ? radius : null;
   }
 
   return {
@@ -96,11 +99,12 @@ export function createPartnerRepository(database) {
 
     async listNearest(origin, filter, { limit, offset }) {
       const radius = await findSearchRadius(origin, filter, offset + limit);
-      if (radius === null) return [];
+      const isCandidate =
+        radius === null ? isNotNull(partners.lat) : isInBox(getBoundingBox(origin, radius));
       return database
         .select({ ...partnerColumns, distanceMeters: getHaversineDistance(origin).as('distance') })
         .from(partners)
-        .where(and(matchesFilter(filter), isInBox(getBoundingBox(origin, radius))))
+        .where(and(matchesFilter(filter), isCandidate))
         .orderBy(sql`distance`, partners.id)
         .limit(limit)
         .offset(offset);

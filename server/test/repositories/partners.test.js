@@ -80,9 +80,18 @@ describeContract((repositories) => {
     ['가온 치과', false],
     ['외과재활', false],
     ['%', false],
+    ["가온'", false],
+    ['가온\\', false],
+    ['!치과', false],
+    ['가온:*', false],
   ])('the search %j matches: %s', async (searchQuery, isMatch) => {
     await insertPartners([{ name: 'Abc 가온 정형외과', departments: ['재활의학과'] }]);
     expect(await listNames({ searchQuery })).toHaveLength(isMatch ? 1 : 0);
+  });
+
+  test('punctuation in a name can be searched for', async () => {
+    await insertPartners([{ name: "(의)Kim's A&B 의원" }]);
+    expect(await listNames({ searchQuery: "(의) kim's a&b" })).toHaveLength(1);
   });
 
   test('a partner without coordinates is never the nearest', async () => {

@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import {
   boolean,
   check,
+  customType,
   doublePrecision,
   index,
   jsonb,
@@ -11,6 +12,8 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
+
+const tsvector = customType({ dataType: () => 'tsvector' });
 
 export const partnerType = pgEnum('partner_type', PARTNER_TYPES);
 
@@ -36,12 +39,9 @@ export const partners = pgTable(
     hours: text().notNull().default(''),
     weeklyHours: jsonb(),
     isActive: boolean().notNull().default(true),
-    // The first migration defines to_search_text.
-    searchText: text().generatedAlwaysAs(sql`to_search_text(name, departments)`),
-    // Korean search words of one or two syllables are too short for a pg_trgm index.
-    searchCharacters: text()
-      .array()
-      .generatedAlwaysAs(sql`string_to_array(to_search_text(name, departments), null)`),
+    // Korean search words of one or two syllables are too short for a pg_trgm index. The
+    // partner_search_suffixes migration defines the function.
+    searchSuffixes: tsvector().generatedAlwaysAs(sql`to_search_suffixes(name, departments)`),
   },
   (table) => [
     check('partners_coordinates_check', sql`(lat is null) = (lng is null)`),
@@ -59,7 +59,7 @@ export const partners = pgTable(
       sql`name collate "C"`,
       table.id,
     ),
-    index('partners_search_index').using('gin', table.searchCharacters),
+    index('partners_search_index').using('gin', table.searchSuffixes),
     // The back office lists the whole directory by name.
     index('partners_name_index').on(sql`name collate "C"`, table.id),
   ],
