@@ -6,15 +6,17 @@ import { settlementRequests as shares } from '../db/schema/settlementRequests.js
 import { estimateColumns } from './estimateRepository.js';
 import { getFirstRow, omitColumns } from './queryHelpers.js';
 
+const shareColumns = {
+  ...omitColumns(shares, ['sequence', 'consentAt']),
+  estimate: estimateColumns,
+  rateTable: getTableColumns(rateTables),
+};
+
 /** Reads return each link with its `estimate` and `rateTable`, both of which are immutable. */
 export function createShareRepository(database) {
   function selectShares() {
     return database
-      .select({
-        ...omitColumns(shares, ['sequence', 'consentAt']),
-        estimate: estimateColumns,
-        rateTable: getTableColumns(rateTables),
-      })
+      .select(shareColumns)
       .from(shares)
       .innerJoin(estimates, eq(estimates.id, shares.estimateId))
       .innerJoin(rateTables, eq(rateTables.version, estimates.rateTableVersion));
@@ -27,8 +29,19 @@ export function createShareRepository(database) {
       .where(and(condition, eq(shares.status, 'active'), gt(shares.expiresAt, now)));
   }
 
-  const listQuery = selectShares()
-    .where(eq(shares.accidentId, sql.placeholder('accidentId')))
+  // It also checks the owner: an accident without links gives one row of nulls.
+  const listQuery = database
+    .select(shareColumns)
+    .from(accidents)
+    .leftJoin(shares, eq(shares.accidentId, accidents.id))
+    .leftJoin(estimates, eq(estimates.id, shares.estimateId))
+    .leftJoin(rateTables, eq(rateTables.version, estimates.rateTableVersion))
+    .where(
+      and(
+        eq(accidents.userId, sql.placeholder('userId')),
+        eq(accidents.id, sql.placeholder('accidentId')),
+      ),
+    )
     .orderBy(desc(shares.sequence))
     .prepare('list_shares');
   const findByTokenQuery = selectShares()
@@ -36,7 +49,11 @@ export function createShareRepository(database) {
     .prepare('find_share_by_token');
 
   return {
-    listByAccident: (accidentId) => listQuery.execute({ accidentId }),
+    /** Returns null when the user has no such accident. */
+    async listByAccident(userId, accidentId) {
+      const rows = await listQuery.execute({ userId, accidentId });
+      return rows.length > 0 ? rows.filter(({ id }) => id !== null) : null;
+    },
 
     findByToken: (token) => getFirstRow(findByTokenQuery.execute({ token })),
 

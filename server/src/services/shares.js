@@ -33,8 +33,7 @@ export function createShare(repositories, accidentKey, { id = randomUUID(), ...f
 }
 
 export async function listShares(repositories, { userId, accidentId }) {
-  requireFound(await repositories.accidents.findById(userId, accidentId), 'Accident');
-  return repositories.shares.listByAccident(accidentId);
+  return requireFound(await repositories.shares.listByAccident(userId, accidentId), 'Accident');
 }
 
 export async function revokeShare({ shares }, userId, shareId) {

@@ -37,6 +37,17 @@ describeContract((repositories) => {
     expect(await repositories.shares.findById(otherUser.id, share.id)).toBeNull();
   });
 
+  test('an accident without links has an empty list', async () => {
+    const { userId, id } = await insertAccident(repositories);
+    expect(await repositories.shares.listByAccident(userId, id)).toEqual([]);
+  });
+
+  test("another user's accident has no list", async () => {
+    const { accidentId } = await insertShare(repositories, await insertAccident(repositories));
+    const otherUser = await insertUser(repositories);
+    expect(await repositories.shares.listByAccident(otherUser.id, accidentId)).toBeNull();
+  });
+
   test('a link id is unique', async () => {
     const accident = await insertAccident(repositories);
     const { id } = await insertShare(repositories, accident);
@@ -48,7 +59,7 @@ describeContract((repositories) => {
     await insertShare(repositories, accident, { expiresAt: NOW });
     await insertShare(repositories, accident);
     await repositories.shares.revokeByAccident(accident.id, NOW);
-    const shares = await repositories.shares.listByAccident(accident.id);
+    const shares = await repositories.shares.listByAccident(accident.userId, accident.id);
     expect(shares.map(({ status }) => status)).toEqual(['revoked', 'active']);
   });
 
@@ -57,7 +68,7 @@ describeContract((repositories) => {
     const { id } = await insertShare(repositories, accident);
     await insertShare(repositories, accident);
     await repositories.shares.revokeById(id, NOW);
-    const shares = await repositories.shares.listByAccident(accident.id);
+    const shares = await repositories.shares.listByAccident(accident.userId, accident.id);
     expect(shares.map(({ status }) => status)).toEqual(['active', 'revoked']);
   });
 

@@ -86,12 +86,16 @@ export function createShareRepository({ shares, accidents, estimates, rateTables
   }
 
   return {
-    listByAccident: async (accidentId) => shares.filter({ accidentId }).reverse().map(joinSnapshot),
     findByToken: async (token) => joinSnapshot(shares.findLast({ token })),
     insert: async (share) => joinSnapshot(shares.insert(share, [{ id: share.id }])),
     revokeById: async (id, now) => revokeActive({ id }, now),
     revokeByAccident: async (accidentId, now) => revokeActive({ accidentId }, now),
     markViewed: async (id, viewedAt) => shares.update({ id, viewedAt: null }, { viewedAt }),
+
+    async listByAccident(userId, accidentId) {
+      if (!accidents.findLast({ userId, id: accidentId })) return null;
+      return shares.filter({ accidentId }).reverse().map(joinSnapshot);
+    },
 
     async findById(userId, id) {
       const share = shares.findLast({ id });
