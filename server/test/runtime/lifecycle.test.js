@@ -7,7 +7,7 @@ import { migrateDatabase } from '../../src/db/migrateDatabase.js';
 import { createApiClient } from '../support/apiClient.js';
 import { buildAccident, createRequest, createShare } from '../support/factories.js';
 import { connectHubClient } from '../support/hubClient.js';
-import { startProductionProcess } from '../support/productionProcess.js';
+import { NPM_START_COMMAND, startProductionProcess } from '../support/productionProcess.js';
 import { useServer } from '../support/useServer.js';
 
 const server = useServer();
@@ -94,8 +94,8 @@ describe('SIGTERM', () => {
     await expect.poll(isListening).toBe(false);
   }
 
-  test('lets a request in flight finish, then exits cleanly', async () => {
-    const { url, child, exitCode } = await startProductionProcess(server);
+  test('to npm start lets a request in flight finish, then exits cleanly', async () => {
+    const { url, child, exitCode } = await startProductionProcess(server, {}, NPM_START_COMMAND);
     const response = await runDuringWrite(url, () => stopListening({ url, child }));
     expect([response.status, await exitCode]).toEqual([201, 0]);
   });

@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url';
 import { onTestFinished } from 'vitest';
 import { createApiClient } from './apiClient.js';
 
-const ENTRY_PATH = fileURLToPath(new URL('../../src/index.js', import.meta.url));
+const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
 export const VALID_ENVIRONMENT = {
   DATABASE_URL: 'postgresql://localhost/jemok',
@@ -17,23 +17,42 @@ export const VALID_ENVIRONMENT = {
   MAIL_FROM: 'Jemok <no-reply@example.com>',
 };
 
-export function spawnProductionEntry(environment) {
-  const child = spawn(process.execPath, ['--preserve-symlinks', ENTRY_PATH], { env: environment });
+const NODE_COMMAND = [process.execPath, '--preserve-symlinks', 'src/index.js'];
+export const NPM_START_COMMAND = ['npm', 'start', '--silent', '--no-update-notifier'];
+
+function killProcessGroup({ pid }) {
+  try {
+    process.kill(-pid, 'SIGKILL');
+  } catch (error) {
+    if (error.code !== 'ESRCH') throw error;
+  }
+}
+
+export function spawnProductionEntry(environment, [program, ...programArguments] = NODE_COMMAND) {
+  const child = spawn(program, programArguments, {
+    cwd: SERVER_DIRECTORY,
+    env: { PATH: process.env.PATH, ...environment },
+    // A process group of its own, so that the cleanup also ends the server under npm.
+    detached: true,
+  });
   const exitCode = once(child, 'exit').then(([code]) => code);
   onTestFinished(async () => {
-    child.kill('SIGKILL');
+    killProcessGroup(child);
     await exitCode;
   });
   return { child, exitCode };
 }
 
-/** Runs `npm start`'s entry in a second process, on the database of `testServer`. */
-export async function startProductionProcess(testServer, environment) {
-  const { child, exitCode } = spawnProductionEntry({
-    ...VALID_ENVIRONMENT,
-    DATABASE_URL: testServer.databaseUrl,
-    ...environment,
-  });
+/** Runs the production entry in a second process, on the database of `testServer`. */
+export async function startProductionProcess(testServer, environment, command) {
+  const { child, exitCode } = spawnProductionEntry(
+    {
+      ...VALID_ENVIRONMENT,
+      DATABASE_URL: testServer.databaseUrl,
+      ...environment,
+    },
+    command,
+  );
   child.stderr.pipe(process.stderr);
   const logLines = [];
   const url = await new Promise((resolve, reject) => {

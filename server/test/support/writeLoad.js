@@ -42,9 +42,8 @@ export function startWriteLoad(urls, tokens) {
     for (;;) {
       await sleep(WRITE_INTERVAL_MS, undefined, { signal: abortController.signal });
       const url = urls[attempts.length % urls.length];
-      const response = await createApiClient(url, token)
-        [method](path, body)
-        .catch(ignoreConnectionError);
+      const client = createApiClient(url, token);
+      const response = await client[method](path, body).catch(ignoreConnectionError);
       attempts.push({ url, status: response?.status ?? null });
       if (response?.status < 300) return response.body;
     }
