@@ -15,7 +15,8 @@ function redirectTrailingSlash(context, next) {
 export function createApp(dependencies) {
   const notifyPartner = createPartnerNotifier(dependencies);
   const app = new Hono();
-  app.on('GET', [`${BASE_PATH}/*`, '/r/*'], redirectTrailingSlash);
+  app.use(`${BASE_PATH}/*`, redirectTrailingSlash);
+  app.use('/r/*', redirectTrailingSlash);
   // Before the API, which answers every path that is left.
   app.route(BASE_PATH, createBackOffice({ ...dependencies, notifyPartner }));
   app.route('/', createApi({ ...dependencies, notifyPartner }));
