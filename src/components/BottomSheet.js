@@ -66,7 +66,7 @@ export function BottomSheet({ title, subtitle, icon, tone, isList, footer, onClo
           aria-hidden
           focusable={false}
           onPress={onClose}
-          style={[!isList && styles.fill, { minHeight: insets.top + spacing.xxl }]}
+          style={[!isList && styles.fill, { minHeight: insets.top + spacing.sm }]}
         />
         <Animated.View style={[styles.sheet, isList && styles.fill, slideStyle]}>
           {isList ? (
