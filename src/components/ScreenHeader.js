@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { colors, MAX_BAR_FONT_SCALE, sizes, spacing } from '../styles/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -18,6 +19,7 @@ export function ScreenHeader({ title, subtitle, isRoot, overline, action, childr
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const rootVariant = useIsNarrowScreen() ? 'subtitle' : 'title';
 
   return (
     <NavyGradient
@@ -37,7 +39,7 @@ export function ScreenHeader({ title, subtitle, isRoot, overline, action, childr
         <View style={styles.titles}>
           <AppText
             role="heading"
-            variant={isRoot ? 'title' : 'heading'}
+            variant={isRoot ? rootVariant : 'heading'}
             color={colors.textOnDark}
             numberOfLines={2}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}

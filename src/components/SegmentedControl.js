@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { colors, radii, sizes, spacing } from '../styles/theme';
 import { AppText } from './AppText';
 import { TabList } from './TabList';
@@ -9,6 +10,7 @@ const MAX_FONT_SCALE = 1.1;
 
 /** Tabs for the navy header. @param {{ options: { value: string, label: string }[] }} props */
 export function SegmentedControl({ options, value, onChange }) {
+  const isNarrow = useIsNarrowScreen();
   return (
     <TabList style={styles.control}>
       {options.map((option) => {
@@ -19,7 +21,11 @@ export function SegmentedControl({ options, value, onChange }) {
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[
+              styles.segment,
+              isNarrow && styles.equalSegment,
+              isSelected && styles.selectedSegment,
+            ]}
           >
             <AppText
               variant="captionStrong"
@@ -49,5 +55,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.tile,
   },
+  // Equal widths make a long label wrap.
+  equalSegment: { flexBasis: 0 },
   selectedSegment: { backgroundColor: colors.surface },
 });

@@ -69,6 +69,8 @@ export const sizes = {
   textArea: 116,
   /** The narrowest column at normal text size; see useColumnWidth. */
   column: 132,
+  /** Below this screen width, headers use their compact layout. */
+  narrowScreen: 360,
 };
 
 const FONT_FAMILIES = {

@@ -8,6 +8,7 @@ const MIN_DISTRICT_ZOOM = 10;
 const DISTRICTS = PROVINCES.flatMap((province) => province.districts);
 const PATTERN_ORIGIN = { lat: 37.55, lng: 126.92 };
 const PATTERN_SIZE = 640;
+const LABEL_SIZE = { width: 96, height: 20 };
 
 // Each path leaves the pattern at the height or offset where it enters, so the tiles join.
 const SIDE_STREETS = `M0 40H640M0 84H300M0 172H640M380 220H640M0 262H640M0 500H640M160 548H520M0 596H640
@@ -23,6 +24,13 @@ const PARKS = [
   { x: 490, y: 506, width: 92, height: 84 },
 ];
 
+function isOverlapping({ position: first }, { position: second }) {
+  return (
+    Math.abs(first.x - second.x) < LABEL_SIZE.width &&
+    Math.abs(first.y - second.y) < LABEL_SIZE.height
+  );
+}
+
 /** Invented streets under the real district names: it suggests a map and needs no tile server. */
 export function MapArtwork({ camera, size }) {
   const patternId = useId();
@@ -30,7 +38,10 @@ export function MapArtwork({ camera, size }) {
   const origin = projectPoint(PATTERN_ORIGIN, camera, size);
   const labels = (camera.zoom >= MIN_DISTRICT_ZOOM ? DISTRICTS : PROVINCES)
     .map((region) => ({ region, position: projectPoint(region, camera, size) }))
-    .filter(({ position }) => isInView(position, size));
+    .filter(({ position }) => isInView(position, size))
+    .filter(
+      (label, index, all) => !all.slice(0, index).some((other) => isOverlapping(label, other)),
+    );
 
   return (
     <svg width={size.width} height={size.height} style={{ position: 'absolute' }} aria-hidden>

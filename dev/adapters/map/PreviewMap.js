@@ -60,10 +60,12 @@ function MapViewport({ region, size, partners, selectedId, onSelect }) {
     <View style={styles.viewport} onPointerMove={handlePointerMove}>
       <MapArtwork camera={camera} size={size} />
       <MapPins {...{ partners, selectedId, camera, size, onSelect }} onMoveCamera={setCamera} />
-      <View style={styles.zoomButtons}>
-        {renderZoomButton('Zoom in', Plus, 1)}
-        {renderZoomButton('Zoom out', Minus, -1)}
-      </View>
+      {partners.length > 1 && (
+        <View style={styles.zoomButtons}>
+          {renderZoomButton('Zoom in', Plus, 1)}
+          {renderZoomButton('Zoom out', Minus, -1)}
+        </View>
+      )}
     </View>
   );
 }

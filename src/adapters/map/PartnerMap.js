@@ -8,8 +8,6 @@ import { ClusterPin, PartnerPin, PIN_SIZE } from './pins';
 // Apple Maps centres a marker's view on its coordinate; Google Maps puts its bottom edge there.
 const APPLE_PIN_OFFSET = { x: 0, y: -PIN_SIZE / 2 };
 const GOOGLE_CLUSTER_ANCHOR = { x: 0.5, y: 0.5 };
-// Fewer than a page of results, so that loading the next page does not move the map.
-const FRAMED_PARTNER_COUNT = 20;
 
 function renderCluster({ id, geometry, properties, onPress }) {
   const [longitude, latitude] = geometry.coordinates;
@@ -28,7 +26,7 @@ function renderCluster({ id, geometry, properties, onPress }) {
 /** Clustered pins, framed on the first `partners`. The selected pin is gold, unclustered and centred. */
 export function PartnerMap({ partners, center, selectedId, onSelect, style }) {
   const mapRef = useRef(null);
-  const region = getEnclosingRegion(partners.slice(0, FRAMED_PARTNER_COUNT), center);
+  const region = getEnclosingRegion(partners, center);
   const selected = partners.find((partner) => partner.id === selectedId);
 
   // Both effects depend on numbers, so that a refetch with equal data does not undo a pan or zoom.

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatRegion } from '../../../domain/regionLookup';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { colors, MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '../../styles/theme';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
@@ -16,6 +17,7 @@ export function SearchAreaButton({ searchArea, isChip }) {
   const { t } = useTranslation();
   const { language } = useFormat();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isNarrow = useIsNarrowScreen();
   const { status, area } = searchArea;
 
   const Icon = area?.region ? MapPin : LocateFixed;
@@ -40,7 +42,7 @@ export function SearchAreaButton({ searchArea, isChip }) {
           >
             {areaName}
           </AppText>
-          {!isChip && (
+          {!isChip && !isNarrow && (
             <AppText
               variant="secondary"
               color={colors.textSecondaryOnDark}

@@ -11,7 +11,7 @@ export const claim = {
   countingNote: 'Each period is counted from the accident date, which is the cautious reading.',
   deadlines: {
     medicalCertificate: {
-      title: 'Medical certificate (4 weeks)',
+      title: 'Medical certificate (4\u00A0weeks)',
       instruction:
         "If treatment will last beyond 4 weeks, give the insurer a medical certificate by this date. Without it, the insurer's payment guarantee ends.",
       dueIn_one: 'Medical certificate due in {{count}} day',
@@ -21,7 +21,7 @@ export const claim = {
       reminder: 'Needed to continue treatment after {{date}}.',
     },
     treatmentRecords: {
-      title: 'Treatment records (7 weeks)',
+      title: 'Treatment records (7\u00A0weeks)',
       instruction:
         'If treatment will last beyond 8 weeks, give the insurer your treatment records by this date. An outside review follows.',
       dueIn_one: 'Treatment records due in {{count}} day',
@@ -31,7 +31,7 @@ export const claim = {
       reminder: 'Send them by {{date}} to continue treatment beyond 8 weeks.',
     },
     claimExpiry: {
-      title: 'Last day to claim (3 years)',
+      title: 'Last day to claim (3\u00A0years)',
       instruction:
         'Your claim lapses after 3 years. Make it, or get advice, well before this date.',
       dueIn_one: 'Your claim lapses in {{count}} day',

@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ListBody } from '../../components/ScrollBody';
 import { useAccidents } from '../../hooks/useAccidents';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { MAX_BAR_FONT_SCALE, spacing } from '../../styles/theme';
 import { AccidentCard } from './AccidentCard';
 import { DeadlineReminder } from './DeadlineReminder';
@@ -19,12 +20,13 @@ const INITIAL_CARD_COUNT = 4;
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const accidents = useAccidents();
+  const isNarrow = useIsNarrowScreen();
   const addAccident = () => navigation.navigate('AccidentForm');
 
   const addButton = accidents.length > 0 && (
     <Button
       label={t('home.addAccident')}
-      icon={Plus}
+      icon={isNarrow ? null : Plus}
       variant="accent"
       isCompact
       maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}

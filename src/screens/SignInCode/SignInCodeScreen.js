@@ -7,6 +7,7 @@ import { AppText, SecondaryText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Footer } from '../../components/Footer';
+import { Field } from '../../components/form/Field';
 import { HealthDataConsent } from '../../components/HealthDataConsent';
 import { Input } from '../../components/Input';
 import { ErrorNotice } from '../../components/Notice';
@@ -64,17 +65,19 @@ export function SignInCodeScreen({ navigation, route }) {
           <SecondaryText style={styles.explanation}>
             {t('signIn.codeSent', { minutes: SIGN_IN_CODE_LIFETIME_MINUTES })}
           </SecondaryText>
-          <Input
-            aria-label={t('signIn.codeLabel')}
-            value={code}
-            onChangeText={changeCode}
-            hasError={signIn.error?.code === 'INVALID_CODE'}
-            autoFocus
-            inputMode="numeric"
-            autoComplete="one-time-code"
-            maxFontSizeMultiplier={1}
-            style={styles.codeInput}
-          />
+          <Field label={t('signIn.codeLabel')}>
+            <Input
+              aria-label={t('signIn.codeLabel')}
+              value={code}
+              onChangeText={changeCode}
+              hasError={signIn.error?.code === 'INVALID_CODE'}
+              autoFocus
+              inputMode="numeric"
+              autoComplete="one-time-code"
+              maxFontSizeMultiplier={1}
+              style={styles.codeInput}
+            />
+          </Field>
           <ErrorNotice error={signIn.error} />
           {isConsentShown && (
             <HealthDataConsent isChecked={healthDataConsent} onChange={setHealthDataConsent} />

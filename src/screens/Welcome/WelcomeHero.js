@@ -8,6 +8,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { Logo } from '../../components/Logo';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useLanguage } from '../../hooks/useLanguage';
 import { LANGUAGE_NAMES } from '../../i18n/resources';
 import { colors, MAX_BAR_FONT_SCALE, spacing } from '../../styles/theme';
@@ -17,10 +18,12 @@ const PROMISE_ICONS = { records: EyeOff, consent: ListChecks, location: MapPinOf
 export function WelcomeHero() {
   const { t } = useTranslation();
   const [language, setLanguage] = useLanguage();
+  const isNarrow = useIsNarrowScreen();
+  const headlineVariant = isNarrow ? 'title' : 'hero';
   const otherLanguage = language === 'ko' ? 'en' : 'ko';
 
   return (
-    <View style={styles.hero}>
+    <View style={[styles.hero, isNarrow && styles.narrowHero]}>
       <View style={styles.topRow}>
         <Logo isLarge />
         <Button
@@ -35,14 +38,14 @@ export function WelcomeHero() {
       </View>
       <AppText
         role="heading"
-        variant="hero"
+        variant={headlineVariant}
         color={colors.textOnDark}
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       >
         {t('signIn.headline')}
         {'\n'}
         <AppText
-          variant="hero"
+          variant={headlineVariant}
           color={colors.accentOnDark}
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
@@ -70,6 +73,7 @@ export function WelcomeHero() {
 
 const styles = StyleSheet.create({
   hero: { gap: spacing.xxl, padding: spacing.xxl },
+  narrowHero: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
   topRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   languageButton: { marginRight: -spacing.md },
   promises: { gap: spacing.lg },

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import FileMinus from 'lucide-react-native/icons/file-minus';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
-import { ButtonRow } from '../../../components/ButtonRow';
 import { Card } from '../../../components/Card';
 import { EstimateBreakdown } from '../../../components/EstimateBreakdown';
 import { EstimateUnavailable } from '../../../components/EstimateUnavailable';
@@ -62,21 +62,27 @@ export function EstimateTab({ accident, onSelectTab }) {
           items={t('estimate.exclusions', { returnObjects: true })}
         />
       </ScrollBody>
-      <Footer>
-        <ButtonRow>
-          <Button
-            label={t('estimate.compare')}
-            variant="secondary"
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            onPress={() => onSelectTab('cases')}
-          />
-          <Button
-            label={t('estimate.send')}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            onPress={() => navigation.navigate('SendToInsurer', { accidentId })}
-          />
-        </ButtonRow>
+      <Footer style={styles.footer}>
+        <Button
+          label={t('estimate.compare')}
+          variant="secondary"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          onPress={() => onSelectTab('cases')}
+          style={styles.compareButton}
+        />
+        <Button
+          label={t('estimate.send')}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          onPress={() => navigation.navigate('SendToInsurer', { accidentId })}
+          style={styles.sendButton}
+        />
       </Footer>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row' },
+  compareButton: { flexGrow: 1, flexShrink: 1 },
+  sendButton: { flexGrow: 1, maxWidth: '50%' },
+});
