@@ -21,7 +21,7 @@ function listDistrictCodes(type) {
   return [...Array(isHospital ? 7 : 2).fill(DEMO_DISTRICT_CODE), ...codes];
 }
 
-function buildPlace(districtCode, random) {
+function buildLocation(districtCode, random) {
   const { province, district, lat, lng } = findRegion(districtCode);
   const shift = (degrees) =>
     Number((degrees + (random.nextFraction() * 2 - 1) * MAX_OFFSET_DEGREES).toFixed(5));
@@ -42,7 +42,7 @@ export function buildDemoPartners() {
       const { nameSuffix, ...template } = templates[index % templates.length];
       return buildPartner({
         ...template,
-        ...buildPlace(districtCode, random),
+        ...buildLocation(districtCode, random),
         externalId: `demo-${type}-${index + 1}`,
         type,
         name: NAME_PREFIXES[index % NAME_PREFIXES.length] + nameSuffix,

@@ -53,7 +53,7 @@ function findDistrictCode(province, word) {
   )?.code;
 }
 
-function splitPlaceName(text) {
+function splitRegionNames(text) {
   const [provinceName, districtName = ''] = text
     .split(/[\s,]+/)
     .filter((word) => !POSTAL_CODE_OR_COUNTRY_PATTERN.test(word));
@@ -65,14 +65,14 @@ function splitPlaceName(text) {
  * An address that names no known district gives the province's code.
  */
 export function findRegionCodeByAddress(address) {
-  const { province, districtName } = splitPlaceName(address);
+  const { province, districtName } = splitRegionNames(address);
   if (!province) return null;
   return findDistrictCode(province, districtName) ?? province.code;
 }
 
 /** Returns the code of "province" or "province district", or undefined when either is unknown. */
 export function findRegionCodeByName(name) {
-  const { province, districtName } = splitPlaceName(name);
+  const { province, districtName } = splitRegionNames(name);
   if (!province) return undefined;
   return findDistrictCode(province, districtName) ?? (districtName ? undefined : province.code);
 }
