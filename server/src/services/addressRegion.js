@@ -2,6 +2,7 @@ import { listProvinceNames } from '@jemok/domain/regionLookup.js';
 import { PROVINCES } from '@jemok/domain/regions.js';
 
 // The region table merges these wards into their city. Keyed by the city's code.
+// This list and the former districts below are model-written, not taken from an official table.
 const WARD_NAMES = {
   41110: ['장안구', '권선구', '팔달구', '영통구'],
   41130: ['수정구', '중원구', '분당구'],

@@ -1,20 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import CarFront from 'lucide-react-native/icons/car-front';
-import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccidents } from '../../hooks/useAccidents';
 import { useAccidentText } from '../../hooks/useAccidentText';
 import { useFormat } from '../../hooks/useFormat';
-import { colors, sizes } from '../../styles/theme';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
 import { DividedList } from '../Divider';
 import { Field } from '../form/Field';
 import { SelectButton } from '../form/SelectButton';
 import { useFormField } from '../form/useFormField';
-import { ListRow } from '../ListRow';
+import { RadioRow } from '../RadioRow';
 
 function AccidentPickerSheet({ accidents, selectedId, onSelect, onClose }) {
   const { t } = useTranslation();
@@ -23,16 +21,12 @@ function AccidentPickerSheet({ accidents, selectedId, onSelect, onClose }) {
     <BottomSheet title={t('requests.accident.choose')} onClose={onClose}>
       <DividedList>
         {accidents.map((accident) => (
-          <ListRow
+          <RadioRow
             key={accident.id}
-            role="radio"
-            aria-checked={accident.id === selectedId}
+            isSelected={accident.id === selectedId}
             icon={CarFront}
             title={formatTitle(accident)}
             subtitle={formatSummary(accident)}
-            trailing={
-              accident.id === selectedId && <Check size={sizes.iconLarge} color={colors.primary} />
-            }
             onPress={() => onSelect(accident.id)}
           />
         ))}

@@ -14,10 +14,10 @@ import { SearchAreaNotice } from '../../components/location/SearchAreaNotice';
 import { SearchAreaPrompt } from '../../components/location/SearchAreaPrompt';
 import { WholeProvinceButton } from '../../components/location/WholeProvinceButton';
 import { ErrorNotice } from '../../components/Notice';
+import { RadioRow } from '../../components/RadioRow';
 import { Section } from '../../components/Section';
 import { Skeleton, SkeletonCard } from '../../components/Skeleton';
 import { spacing } from '../../styles/theme';
-import { AdjusterOption } from './AdjusterOption';
 
 function formatAdjusterSubtitle({ distanceMeters, address, hours }) {
   const distance = distanceMeters !== undefined && formatDistance(distanceMeters);
@@ -89,7 +89,7 @@ export function AdjusterPicker({ searchArea, query, selectedAdjuster, onSelect }
       <SearchAreaNotice searchArea={searchArea} />
       <Card isList role="radiogroup" aria-label={t('adjuster.choose')}>
         <DividedList>
-          <AdjusterOption
+          <RadioRow
             icon={Users}
             tone="warning"
             title={t('adjuster.any')}
@@ -98,7 +98,7 @@ export function AdjusterPicker({ searchArea, query, selectedAdjuster, onSelect }
             onPress={() => onSelect(null)}
           />
           {query.data?.map((adjuster) => (
-            <AdjusterOption
+            <RadioRow
               key={adjuster.id}
               icon={Scale}
               title={adjuster.name}

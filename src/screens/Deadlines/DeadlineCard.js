@@ -3,17 +3,15 @@ import FileStack from 'lucide-react-native/icons/file-stack';
 import FileText from 'lucide-react-native/icons/file-text';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { isDeadlineNear } from '../../../domain/deadlines';
-import { AppText, Heading } from '../../components/AppText';
+import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { CardTitle } from '../../components/CardTitle';
 import { ChipRow } from '../../components/Chip';
-import { IconTile } from '../../components/IconTile';
 import { useDeviceActions } from '../../hooks/useDeviceActions';
 import { useFormat } from '../../hooks/useFormat';
-import { spacing } from '../../styles/theme';
 
 const ICONS = { medicalCertificate: FileText, treatmentRecords: FileStack, claimExpiry: Hourglass };
 
@@ -38,10 +36,7 @@ export function DeadlineCard({ deadline }) {
 
   return (
     <Card>
-      <View style={styles.titleRow}>
-        <IconTile icon={ICONS[type]} tone={tone} />
-        <Heading style={styles.title}>{title}</Heading>
-      </View>
+      <CardTitle icon={ICONS[type]} tone={tone} title={title} />
       <ChipRow>
         <AppText variant="subtitle">{formatDate(dueDate)}</AppText>
         <Badge tone={tone} label={t(getStatusKey(daysLeft), { count: daysLeft })} />
@@ -61,8 +56,3 @@ export function DeadlineCard({ deadline }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1 },
-});

@@ -48,9 +48,9 @@ function DeductionCard({ wordingKey, amount, isExcluded, onExcludedChange }) {
       <View style={styles.switch}>
         <Divider />
         <SwitchRow
-          label={t('offerCheck.doesNotApply')}
+          title={t('offerCheck.doesNotApply')}
           aria-label={`${t('offerCheck.doesNotApply')}: ${title}`}
-          labelVariant="secondaryStrong"
+          titleVariant="secondaryStrong"
           isOn={isExcluded}
           onChange={onExcludedChange}
         />

@@ -1,13 +1,12 @@
-import Check from 'lucide-react-native/icons/check';
 import Languages from 'lucide-react-native/icons/languages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../components/BottomSheet';
 import { DividedList } from '../../components/Divider';
 import { ListRow } from '../../components/ListRow';
+import { RadioRow } from '../../components/RadioRow';
 import { useLanguage } from '../../hooks/useLanguage';
 import { LANGUAGE_NAMES } from '../../i18n/resources';
-import { colors, sizes } from '../../styles/theme';
 
 export function LanguageSetting() {
   const { t } = useTranslation();
@@ -31,14 +30,10 @@ export function LanguageSetting() {
         <BottomSheet title={t('settings.language')} onClose={() => setIsOpen(false)}>
           <DividedList>
             {Object.entries(LANGUAGE_NAMES).map(([code, name]) => (
-              <ListRow
+              <RadioRow
                 key={code}
-                role="radio"
-                aria-checked={code === language}
                 title={name}
-                trailing={
-                  code === language && <Check size={sizes.iconLarge} color={colors.primary} />
-                }
+                isSelected={code === language}
                 onPress={() => selectLanguage(code)}
               />
             ))}

@@ -34,8 +34,8 @@ export function LocationSetting() {
     <DividedList>
       <SwitchRow
         icon={LocateFixed}
-        label={t('location.useLocation')}
-        description={errorText ?? t(hasConsent ? 'location.settingOn' : 'location.settingOff')}
+        title={t('location.useLocation')}
+        subtitle={errorText ?? t(hasConsent ? 'location.settingOn' : 'location.settingOff')}
         isOn={hasConsent}
         isDisabled={enableLocation.isPending}
         onChange={(isOn) => (isOn ? enableLocation.mutate() : disableLocation())}

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { ListRow } from '../../components/ListRow';
-import { colors, radii, sizes } from '../../styles/theme';
+import { ListRow } from './ListRow';
+import { colors, radii, sizes } from '../styles/theme';
 
-/** One row of the adjuster radio group. Other props go to ListRow. */
-export function AdjusterOption({ isSelected, ...props }) {
+/** One option of a radio group. Other props go to ListRow. */
+export function RadioRow({ isSelected, ...props }) {
   return (
     <ListRow
       role="radio"
