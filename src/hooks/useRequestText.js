@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { formatPhone } from '../../domain/contact';
 import { getKoreaDate } from '../../domain/koreaTime';
-import { getSlotEndTime } from '../../domain/openingHours';
-import { formatRegion } from '../../domain/regionLookup';
+import { formatSharedValue } from '../../domain/sharedFieldText';
 import { useFormat } from './useFormat';
 
 /** The wording that names a request and its shared fields. */
@@ -11,14 +9,9 @@ export function useRequestText() {
   const { language, formatDate } = useFormat();
 
   const fieldFormatters = {
-    phone: formatPhone,
-    accidentDate: (date) => formatDate(date),
     injuryGrade: (grade) => t('common.grade', { grade }),
     careType: (careType) => t(`requests.careTypes.${careType}`),
-    preferredDate: (date) => formatDate(date, 'weekdayDate'),
-    timeSlot: (timeSlot) => `${timeSlot}–${getSlotEndTime(timeSlot)}`,
     contactTime: (contactTime) => t(`requests.contactTimes.${contactTime}`),
-    region: (code) => formatRegion(code, language),
   };
 
   function formatTitle({ type, partner }) {
@@ -36,6 +29,7 @@ export function useRequestText() {
     formatTitle,
     formatSubtitle,
     formatStatus: ({ status }) => t(`requests.statuses.${status}`),
-    formatFieldValue: (field, value) => fieldFormatters[field]?.(value) ?? value,
+    formatFieldValue: (field, value) =>
+      fieldFormatters[field]?.(value) ?? formatSharedValue(field, value, language),
   };
 }

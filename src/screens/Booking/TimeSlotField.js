@@ -1,7 +1,8 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getSlotEndTime, listTimeSlots } from '../../../domain/openingHours';
+import { listTimeSlots } from '../../../domain/openingHours';
+import { formatTimeSlot } from '../../../domain/sharedFieldText';
 import { AppText, SecondaryText } from '../../components/AppText';
 import { Footnote } from '../../components/Footnote';
 import { Field } from '../../components/form/Field';
@@ -30,7 +31,7 @@ function PeriodSlots({ period, slots, selectedSlot, onSelect }) {
             key={slot}
             role="radio"
             label={slot}
-            aria-label={`${slot}–${getSlotEndTime(slot)}`}
+            aria-label={formatTimeSlot(slot)}
             aria-checked={slot === selectedSlot}
             isSelected={slot === selectedSlot}
             onPress={() => onSelect(slot)}

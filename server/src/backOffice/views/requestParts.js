@@ -1,7 +1,5 @@
-import { formatPhone } from '@jemok/domain/contact.js';
 import { formatDate } from '@jemok/domain/dateText.js';
-import { getSlotEndTime } from '@jemok/domain/openingHours.js';
-import { formatRegion } from '@jemok/domain/regionLookup.js';
+import { formatSharedValue } from '@jemok/domain/sharedFieldText.js';
 import { renderChip } from './components.js';
 
 const STATUS_STYLES = {
@@ -14,20 +12,16 @@ const STATUS_STYLES = {
 };
 
 const DETAIL_FORMATTERS = {
-  phone: (phone) => formatPhone(phone),
-  accidentDate: (date, { language }) => formatDate(date, language),
   injuryGrade: (grade, { texts }) => texts.rateTables.grade(grade),
   careType: (careType, { texts }) => texts.partnerFields[careType],
-  preferredDate: (date, { language }) => formatDate(date, language, 'weekdayDate'),
-  timeSlot: (timeSlot) => `${timeSlot}–${getSlotEndTime(timeSlot)}`,
   contactTime: (contactTime, { texts }) => texts.contactTimes[contactTime],
-  region: (code, { language }) => formatRegion(code, language),
 };
 
 /** Returns the text of one field of a request's `details`, or null when it was not shared. */
 export function formatDetail(page, { details }, field) {
   if (!(field in details)) return null;
-  return DETAIL_FORMATTERS[field]?.(details[field], page) ?? details[field];
+  const value = details[field];
+  return DETAIL_FORMATTERS[field]?.(value, page) ?? formatSharedValue(field, value, page.language);
 }
 
 export function renderStatusChip({ texts }, status) {
