@@ -18,13 +18,17 @@ export function createSyncService({ api, localAccidents, userValues, connectionS
     return result;
   }
 
+  function pushDraft(accident) {
+    const rateTableVersion = userValues.getValue('rateTable')?.version;
+    return pushAccident({ api, localAccidents, accident, rateTableVersion });
+  }
+
   /** Returns the first server error. One failing draft does not hold back the others. */
   async function pushDrafts() {
-    const rateTableVersion = userValues.getValue('rateTable')?.version;
     let serverError = null;
     for (const accident of localAccidents.listDrafts()) {
       try {
-        await pushAccident({ api, localAccidents, accident, rateTableVersion });
+        await pushDraft(accident);
       } catch (error) {
         if (error.status !== 500) throw error;
         serverError ??= error;
@@ -90,9 +94,8 @@ export function createSyncService({ api, localAccidents, userValues, connectionS
   /** Resolves to the accident once the server has all of it, and rejects otherwise. */
   function syncAccident(id) {
     return enqueueOperation(async () => {
-      const rateTableVersion = userValues.getValue('rateTable')?.version;
       const draft = localAccidents.listDrafts().find((accident) => accident.id === id);
-      if (draft) await pushAccident({ api, localAccidents, accident: draft, rateTableVersion });
+      if (draft) await pushDraft(draft);
 
       const accident = localAccidents.findAccident(id);
       const errorCode = accident ? accident.sync.errorCode : 'NOT_FOUND';
