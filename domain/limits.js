@@ -1,5 +1,6 @@
 export const MIN_GRADE = 1;
 export const MAX_GRADE = 14;
+export const GRADES = Array.from({ length: MAX_GRADE }, (_, index) => MIN_GRADE + index);
 /** Grades from this one to MAX_GRADE are minor injuries, which have rules of their own. */
 export const MIN_MINOR_INJURY_GRADE = 12;
 

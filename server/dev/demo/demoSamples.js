@@ -1,11 +1,11 @@
 import { calculateEstimate } from '@jemok/domain/estimate.js';
-import { MAX_DAYS, MAX_GRADE, MAX_MONTHLY_INCOME, MAX_VISITS } from '@jemok/domain/limits.js';
+import { GRADES, MAX_DAYS, MAX_MONTHLY_INCOME, MAX_VISITS } from '@jemok/domain/limits.js';
 import { buildSample } from '../factories.js';
 import { createRandom } from './random.js';
 
 // Repeats set the weights: most claims are sprains and bruises.
-const GRADES = [
-  ...Array.from({ length: MAX_GRADE }, (_, index) => index + 1),
+const WEIGHTED_GRADES = [
+  ...GRADES,
   ...Array(24).fill(12),
   ...Array(8).fill(14),
   ...Array(3).fill(11),
@@ -14,7 +14,7 @@ const GRADES = [
 const FAULT_PCTS = [0, 0, 0, 0, 10, 10, 20, 20, 30, 40];
 
 function buildInjury(random) {
-  const grade = random.pickItem(GRADES);
+  const grade = random.pickItem(WEIGHTED_GRADES);
   const meanHospitalDays = grade >= 12 ? 4 : 4 * (13 - grade);
   const hospitalDays = random.nextSkewedInteger(meanHospitalDays, MAX_DAYS);
   return {

@@ -1,5 +1,5 @@
 import { createRequiredTextSchema } from '@jemok/domain/fieldSchemas.js';
-import { MAX_GRADE, MAX_MONTHLY_INCOME, MAX_NOTE_LENGTH } from '@jemok/domain/limits.js';
+import { GRADES, MAX_MONTHLY_INCOME, MAX_NOTE_LENGTH } from '@jemok/domain/limits.js';
 import { formatNumber, parseWon } from '@jemok/domain/money.js';
 import { parseFields } from './parseFields.js';
 
@@ -11,10 +11,7 @@ const VERSION_PATTERN = /^[a-z0-9][a-z0-9._-]*$/i;
 const RATE_PATTERN = /^[01]?(?:\.\d{1,4})?$/;
 
 /** One field per grade, from grade 1. */
-export const CONSOLATION_FIELDS = Array.from(
-  { length: MAX_GRADE },
-  (_, index) => `consolation${index + 1}`,
-);
+export const CONSOLATION_FIELDS = GRADES.map((grade) => `consolation${grade}`);
 export const GENERAL_RATE_FIELDS = [
   'minMonthlyIncome',
   'lostIncomeRate',

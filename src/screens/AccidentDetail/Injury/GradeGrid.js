@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MAX_GRADE, MIN_GRADE } from '../../../../domain/limits';
+import { GRADES } from '../../../../domain/limits';
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
 import { colors, MAX_BAR_FONT_SCALE, radii, sizes, spacing, tones } from '../../../styles/theme';
-
-const GRADES = Array.from({ length: MAX_GRADE }, (_, index) => MIN_GRADE + index);
 
 export function GradeGrid({ grade: selectedGrade, onSelect }) {
   const { t } = useTranslation();
